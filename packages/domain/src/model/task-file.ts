@@ -1,0 +1,122 @@
+import * as z from 'zod';
+import {
+  answerSchema,
+  findingSchema,
+  holdSchema,
+  mediaItemSchema,
+  milestoneSchema,
+  partSchema,
+  repairSchema,
+  scanSchema,
+  serviceStateSchema,
+  signatureSchema,
+  statusChangeSchema,
+  visitSchema,
+  workNoteSchema,
+} from './evidence';
+import {
+  clientSchema,
+  elevatorSchema,
+  taskSchema,
+  timestamp,
+  type ChecklistTemplate,
+  type Elevator,
+} from './records';
+import { visitTypes } from './vocabulary';
+
+/** Each list is in the order in which its records first reached the gateway. */
+const collectionsSchema = z.object({
+  visits: z.array(visitSchema),
+  scans: z.array(scanSchema),
+  answers: z.array(answerSchema),
+  media: z.array(mediaItemSchema),
+  workNotes: z.array(workNoteSchema),
+  statusChanges: z.array(statusChangeSchema),
+  findings: z.array(findingSchema),
+  repairs: z.array(repairSchema),
+  serviceStates: z.array(serviceStateSchema),
+  holds: z.array(holdSchema),
+  milestones: z.array(milestoneSchema),
+  parts: z.array(partSchema),
+  signatures: z.array(signatureSchema),
+});
+export type Collection = keyof z.infer<typeof collectionsSchema>;
+export type Rows = { [C in Collection]: z.infer<typeof collectionsSchema>[C][number] };
+export const collections: readonly Collection[] = collectionsSchema.keyof().options;
+
+export const pastVisitSchema = z.object({
+  taskId: z.string(),
+  elevatorId: z.string(),
+  at: timestamp,
+  visitType: z.enum(visitTypes),
+  technicianName: z.string(),
+  workNote: z.string(),
+  outOfService: z.boolean(),
+  parts: z.array(partSchema.pick({ name: true, number: true, quantity: true })),
+  readings: z.array(z.object({ itemKey: z.string(), unit: z.string().nullable(), value: z.number() })),
+});
+export type PastVisit = z.infer<typeof pastVisitSchema>;
+
+const elevatorHistorySchema = z.object({
+  elevatorId: z.string(),
+  visits: z.array(pastVisitSchema).describe('The last five submitted in other tasks, newest first.'),
+  openFindings: z.array(findingSchema).describe('Found in other tasks, and repaired in no other task.'),
+});
+export type ElevatorHistory = z.infer<typeof elevatorHistorySchema>;
+
+/** What a report says that the ERP could otherwise edit after submission. */
+const reportSubjectSchema = z.object({
+  client: clientSchema.pick({ name: true, address: true, contractNo: true }),
+  elevators: z.array(elevatorSchema.pick({ id: true, label: true, model: true })),
+  visitType: z.enum(visitTypes),
+  scheduledAt: timestamp,
+  reportedAt: timestamp,
+  templateVersion: z.int(),
+  technicianName: z.string(),
+});
+export type ReportSubject = z.infer<typeof reportSubjectSchema>;
+
+export const taskFileSchema = taskSchema.extend({
+  client: clientSchema,
+  elevators: z
+    .array(elevatorSchema.extend({ formerQrCodes: z.array(z.string()) }))
+    .describe(
+      "All of the client's elevators, with the codes that each has given up since the task was pushed.",
+    ),
+  templateVersion: z.int(),
+  formerAssigneeIds: z.array(z.string()),
+  people: z
+    .array(z.object({ id: z.string(), name: z.string() }))
+    .describe('Everyone whom the file mentions.'),
+  ...collectionsSchema.shape,
+  history: z.array(elevatorHistorySchema).describe('Empty once the task is completed.'),
+  frozen: reportSubjectSchema.nullable().describe('Set by a submission and cleared by a return.'),
+  fingerprint: z.string().nullable().describe("The sealed report's SHA-256, once approved."),
+});
+
+/** A task file as it travels: templates are shared between tasks, so they go separately. */
+export type TaskFileData = z.infer<typeof taskFileSchema>;
+
+/** The unit of sync, with the versions of its checklist template at hand. */
+export interface TaskFile extends TaskFileData {
+  templates: readonly ChecklistTemplate[];
+}
+
+export const templateOf = (file: TaskFile, version = file.templateVersion): ChecklistTemplate | undefined =>
+  file.templates.find((template) => template.id === file.checklistTemplateId && template.version === version);
+
+/** The task's own elevators, in the ERP's order. */
+export function taskElevators(file: TaskFileData): Elevator[] {
+  const byId = new Map(file.elevators.map((elevator) => [elevator.id, elevator]));
+  return file.elevatorIds.flatMap((id) => byId.get(id) ?? []);
+}
+
+export const nameOf = (file: TaskFileData, employeeId: string): string =>
+  file.people.find((person) => person.id === employeeId)?.name ?? '';
+
+export const isFrozen = (file: Pick<TaskFileData, 'status'>): boolean =>
+  file.status === 'awaiting_approval' || file.status === 'completed';
+
+/** The records that count towards the report. */
+export const onTime = <Row extends { late: boolean }>(rows: readonly Row[]): Row[] =>
+  rows.filter((row) => !row.late);

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{packages,apps/gateway,dev,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'test/bundles/**'],
+    globalSetup: 'test/support/template-database.ts',
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
