@@ -1,0 +1,25 @@
+import type { WorkPhase } from '@emt/domain';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Tasks: undefined;
+  Map: undefined;
+  Approvals: undefined;
+  Team: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Task: { taskId: string };
+  Scan: { taskId: string };
+  Checklist: { taskId: string; elevatorId?: string; itemKey?: string };
+  Media: { taskId: string; phase?: WorkPhase };
+  ChangeStatus: { taskId: string };
+  Report: { taskId: string };
+  Elevator: { taskId: string; elevatorId: string };
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,0 +1,6 @@
+import { vocabulary } from './vocabulary';
+
+/** Every text of the product. The Arabic, Bengali and Malayalam are model-written. */
+export const catalogue = {
+  ...vocabulary,
+};

@@ -1,0 +1,3 @@
+export { createFormat, type Format } from './format';
+export { directionOf, languageNames, localeOf } from './locale';
+export { createTranslator, type MessageKey, type Translate } from './translator';
