@@ -1,6 +1,8 @@
+import { system } from './system';
 import { vocabulary } from './vocabulary';
 
 /** Every text of the product. The Arabic, Bengali and Malayalam are model-written. */
 export const catalogue = {
+  ...system,
   ...vocabulary,
 };

@@ -1,0 +1,73 @@
+import type { Ports } from '@emt/client';
+import { directionOf } from '@emt/i18n';
+import { osName } from 'expo-device';
+import { Linking, Vibration } from 'react-native';
+import type { Platform } from '../platform';
+import { systemClock } from '../shared/clock';
+import { openSqlite } from '../shared/database';
+import { deviceLanguage } from '../shared/language';
+import { createCamera, openRearCamera } from './camera';
+import { downloadPdf } from './download';
+import { fontFamily, registerFonts } from './fonts';
+import { LeafletMap } from './leaflet-map';
+import type { OpenCamera } from './live-picture';
+import { locator } from './locator';
+import { createMediaViews } from './media-views';
+import { createNotifications } from './notifications';
+import { createStorage } from './storage';
+import { createTabLock } from './tab-lock';
+
+/** Where the app meets the world outside the browser. */
+interface Surroundings {
+  gatewayUrl?: string;
+  /** Carries every request to the gateway, those for pictures too. */
+  fetch?: typeof globalThis.fetch;
+  openCamera?: OpenCamera;
+}
+
+export function createBrowserAdapters({
+  gatewayUrl = location.origin,
+  fetch = (input, init) => globalThis.fetch(input, init),
+  openCamera = openRearCamera,
+}: Surroundings = {}): { ports: Ports; platform: Platform } {
+  const { files, secrets, blobAt } = createStorage();
+  const notifications = createNotifications();
+  const holdTabLock = createTabLock();
+  registerFonts();
+
+  return {
+    ports: {
+      gatewayUrl,
+      deviceModel: osName ? `Web (${osName})` : 'Web',
+      fetch,
+      async openDatabase(name) {
+        await holdTabLock();
+        return openSqlite(name);
+      },
+      files,
+      secrets,
+      clock: systemClock,
+      newId: () => crypto.randomUUID(),
+      notify: notifications.show,
+    },
+    platform: {
+      kind: 'browser',
+      language: deviceLanguage(),
+      fontFamily,
+      locator,
+      camera: createCamera(openCamera),
+      media: createMediaViews(blobAt, fetch),
+      Map: LeafletMap,
+      openUrl: (url) => Linking.openURL(url),
+      openSettings: null,
+      sharePdf: downloadPdf,
+      vibrate: (outcome) => Vibration.vibrate(outcome === 'success' ? 60 : [120, 80, 120]),
+      announceLanguage(language) {
+        document.documentElement.lang = language;
+        document.documentElement.dir = directionOf(language);
+      },
+      requestNotifications: notifications.request,
+      onNotificationOpened: notifications.onOpened,
+    },
+  };
+}

@@ -1,0 +1,16 @@
+/* Isolated, or Leaflet's own stacking would cover the screen's buttons. */
+.site-map {
+  position: absolute;
+  inset: 0;
+  isolation: isolate;
+}
+
+.site-map .leaflet-container {
+  height: 100%;
+  background: none;
+}
+
+/* Tile servers draw for daylight only. */
+.site-map-dark :is(.leaflet-tile-pane, .leaflet-control-attribution) {
+  filter: invert(1) hue-rotate(180deg) brightness(0.9) saturate(0.6);
+}

@@ -1,0 +1,73 @@
+import type * as Leaflet from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import type { MapProps } from '../platform';
+import { streetZoom } from '../shared/marker-shape';
+import { fontFamily } from './fonts';
+import './leaflet-map.css';
+import { LeafletMarker, type OpenMap } from './leaflet-marker';
+
+const focusPaddingPx = 64;
+
+/** Leaflet reads its attribution as HTML. */
+const asHtml = (text: string): string =>
+  Object.assign(document.createElement('span'), { textContent: text }).innerHTML;
+
+export function LeafletMap({ markers, focus, onZoom, tiles, dark }: MapProps): ReactElement {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [open, setOpen] = useState<OpenMap>();
+  const zoomed = useEffectEvent(onZoom);
+
+  useEffect(() => {
+    const container = containerRef.current;
+    if (!container) return;
+    let mounted = true;
+    let map: Leaflet.Map | undefined;
+
+    const fit = (leaflet: typeof Leaflet): void => {
+      // A hidden tab has no size, and a map laid out then would show the wrong place.
+      if (!mounted || container.clientHeight === 0) return;
+      if (map) {
+        map.invalidateSize();
+        return;
+      }
+      const created = leaflet.map(container, { zoomControl: false, minZoom: 1, maxZoom: 19 });
+      created.attributionControl.setPrefix(false);
+      created.on('zoomend', () => zoomed(created.getZoom())).fitWorld();
+      map = created;
+      setOpen({ leaflet, map });
+    };
+    const sizes = new ResizeObserver(() => void import('leaflet').then(fit));
+    sizes.observe(container);
+
+    return () => {
+      mounted = false;
+      sizes.disconnect();
+      map?.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (!open || focus.length === 0) return;
+    open.map.fitBounds(
+      focus.map(({ lat, lng }) => [lat, lng]),
+      { padding: [focusPaddingPx, focusPaddingPx], maxZoom: streetZoom },
+    );
+  }, [open, focus]);
+
+  useEffect(() => {
+    // OpenStreetMap refuses a request that has no Referer.
+    const layer = open?.leaflet
+      .tileLayer(tiles.url, { attribution: asHtml(tiles.attribution), maxZoom: 19, referrerPolicy: 'origin' })
+      .addTo(open.map);
+    return () => void layer?.remove();
+  }, [open, tiles.url, tiles.attribution]);
+
+  return (
+    <div dir="ltr" className={dark ? 'site-map site-map-dark' : 'site-map'}>
+      <div ref={containerRef} style={{ fontFamily }} />
+      {open &&
+        markers.map((marker) => <LeafletMarker key={marker.id} on={open} marker={marker} dark={dark} />)}
+    </div>
+  );
+}
