@@ -1,6 +1,6 @@
 import type { WorkPhase } from '@emt/domain';
-import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Tasks: undefined;
@@ -23,3 +23,5 @@ export type Routes = {
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useAppNavigation = (): NativeStackNavigationProp<Routes> => useNavigation();

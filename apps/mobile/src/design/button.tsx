@@ -1,0 +1,126 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Stack } from './layout';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { size, space, type Ink } from './tokens';
+import { Touchable } from './touchable';
+
+export interface Action {
+  label: string;
+  onPress: () => unknown;
+  icon?: Glyph;
+  busy?: boolean;
+}
+
+interface ButtonProps extends Action {
+  /** `main` is a screen's one large, filled button. `plain` has no frame. */
+  kind?: 'main' | 'outline' | 'plain';
+  tone?: 'brand' | 'danger';
+  /** Disables the button, and is shown under it. There is no way to disable one without saying why. */
+  disabledReason?: string | null;
+  /** Shares a line with its siblings. */
+  grow?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  busy = false,
+  kind = 'outline',
+  tone = 'brand',
+  disabledReason,
+  grow,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const disabled = Boolean(disabledReason);
+  const liveInk = kind === 'main' ? 'onFill' : tone;
+  const ink = disabled ? 'quiet' : liveInk;
+  const surface = {
+    main: { minHeight: size.mainButton, backgroundColor: disabled ? colors.wash.quiet : colors[tone] },
+    outline: {
+      backgroundColor: colors.plate,
+      borderWidth: size.hairline,
+      borderColor: disabled ? colors.edge : colors[tone],
+    },
+    plain: null,
+  }[kind];
+
+  return (
+    <Stack gap="xs" style={[styles.frame, grow && styles.grow]}>
+      <Touchable
+        onPress={onPress}
+        disabled={disabled || busy}
+        aria-busy={busy}
+        accessibilityHint={disabledReason ?? undefined}
+        style={[styles.button, surface]}
+      >
+        {busy ? (
+          <ActivityIndicator aria-hidden color={colors[ink]} />
+        ) : (
+          icon && <Icon icon={icon} color={ink} size={20} />
+        )}
+        <Text strong centered color={ink}>
+          {label}
+        </Text>
+      </Touchable>
+      {disabled && (
+        <Text variant="caption" color="quiet" centered>
+          {disabledReason}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+interface IconButtonProps extends Action {
+  icon: Glyph;
+  /** Use `indicator` in a screen's header. */
+  color?: Ink;
+  disabled?: boolean;
+}
+
+/** The label is for screen readers. */
+export function IconButton({
+  label,
+  onPress,
+  icon,
+  busy = false,
+  color = 'brand',
+  disabled = false,
+}: IconButtonProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled || busy}
+      style={[styles.iconButton, disabled && styles.unlit]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon icon={icon} color={color} size={24} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { maxWidth: '100%' },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  button: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: size.corner,
+  },
+  iconButton: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
+  unlit: { opacity: 0.35 },
+});

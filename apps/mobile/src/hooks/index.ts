@@ -1,0 +1,7 @@
+export { useAccount } from './account';
+export { describeFailure, useCommand, useShowFailure } from './failure';
+export { useLanguage, type Wording } from './language';
+export { useLeaveGuard } from './leave-guard';
+export { useNowMs, useToday, type Today } from './now';
+export { usePdf, valueOf } from './online';
+export { useClient, useLive, usePlatform } from './services';
