@@ -1,11 +1,6 @@
-import type { ExpoConfig } from 'expo/config';
+// Expo compiles only this file. tsx lets it import other TypeScript, and with that the catalogue of texts.
+import 'tsx/cjs';
+import { describeApp } from './config/app';
+import { readSettings } from './config/settings';
 
-const config: ExpoConfig = {
-  name: 'Elevator Tech',
-  slug: 'elevator-maintenance-technician',
-  platforms: ['android', 'ios', 'web'],
-  userInterfaceStyle: 'automatic',
-  web: { name: 'Elevator Maintenance Technician', output: 'single' },
-};
-
-export default config;
+export default describeApp(readSettings(process.env));

@@ -33,7 +33,7 @@ async function compress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
-const folder = resolve(process.env.INIT_CWD ?? '', process.argv[2] ?? join(appFolder, 'dist'));
+const folder = resolve(appFolder, process.argv[2] ?? 'dist');
 
 // Expo empties the folder first, whatever it holds.
 const present = await readdir(folder).catch((): string[] => []);

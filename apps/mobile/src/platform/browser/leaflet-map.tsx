@@ -2,12 +2,13 @@ import type * as Leaflet from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import type { MapProps } from '../platform';
-import { streetZoom } from '../shared/marker-shape';
 import { fontFamily } from './fonts';
 import './leaflet-map.css';
 import { LeafletMarker, type OpenMap } from './leaflet-marker';
 
 const focusPaddingPx = 64;
+/** Close enough to read street names. The map goes no closer by itself. */
+const streetZoom = 16;
 
 /** Leaflet reads its attribution as HTML. */
 const asHtml = (text: string): string =>

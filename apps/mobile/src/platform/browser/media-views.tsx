@@ -1,6 +1,7 @@
 import type { MediaSource } from '@emt/client';
-import { useEffect, useEffectEvent, useState, type CSSProperties } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type CSSProperties } from 'react';
 import type { MediaViews } from '../platform';
+import { assembleMediaViews } from '../shared/media-views';
 import type { BlobAt } from './storage';
 
 /** Holds the first frame of a video that has its index at the front. The whole may be hundreds of megabytes. */
@@ -27,29 +28,26 @@ export function createMediaViews(blobAt: BlobAt, fetch: typeof globalThis.fetch)
   }
 
   function useObjectUrl(source: MediaSource, onError?: () => void): string | undefined {
-    // The headers differ from one render to the next while the file stays the same.
-    const address = 'path' in source ? source.path : source.url;
-    const [loaded, setLoaded] = useState<{ address: string; url: string }>();
-    const begin = useEffectEvent((signal: AbortSignal) => load(source, signal).catch(() => undefined));
+    const [loaded, setLoaded] = useState<string>();
     const fail = useEffectEvent(() => onError?.());
 
     useEffect(() => {
       const request = new AbortController();
       let url: string | undefined;
-      void begin(request.signal).then((blob) => {
+      const show = (blob?: Blob): void => {
         if (request.signal.aborted) return;
         url = blob && URL.createObjectURL(blob);
-        if (url) setLoaded({ address, url });
+        if (url) setLoaded(url);
         else fail();
-      });
+      };
+      load(source, request.signal).then(show, () => show());
       return () => {
         request.abort();
-        setLoaded(undefined);
         if (url) URL.revokeObjectURL(url);
       };
-    }, [address]);
+    }, [source]);
 
-    return loaded?.address === address ? loaded.url : undefined;
+    return loaded;
   }
 
   const Photo: MediaViews['Still'] = ({ source, label, fit, onError }) => {
@@ -57,9 +55,8 @@ export function createMediaViews(blobAt: BlobAt, fetch: typeof globalThis.fetch)
     return url && <img src={url} alt={label} draggable={false} onError={onError} style={fill(fit)} />;
   };
 
-  /** Stays blank, with no error, when the opening holds no frame: the video itself may still play. */
   const FirstFrame: MediaViews['Still'] = ({ source, label, fit }) => {
-    const url = useObjectUrl(openingOf(source));
+    const url = useObjectUrl(useMemo(() => openingOf(source), [source]));
     return (
       <div role="img" aria-label={label} style={fill(fit)}>
         {url && <video src={url} muted playsInline aria-hidden style={fill(fit)} />}
@@ -79,8 +76,5 @@ export function createMediaViews(blobAt: BlobAt, fetch: typeof globalThis.fetch)
     />
   );
 
-  return {
-    Still: (props) => (props.kind === 'photo' ? <Photo {...props} /> : <FirstFrame {...props} />),
-    Player,
-  };
+  return assembleMediaViews({ Photo, FirstFrame, Player });
 }

@@ -5,9 +5,6 @@ import type { MapMarker } from '../platform';
 /** The side of every marker's touch target. */
 export const markerSize = 48;
 
-/** Close enough to read street names. The map goes no closer by itself. */
-export const streetZoom = 16;
-
 /** The point of the square that stands on the coordinates, as fractions of its side. */
 export const anchorOf = (shape: MapMarker['shape']): { x: number; y: number } => ({
   x: 0.5,
