@@ -22,6 +22,8 @@ export interface Files {
   remove(path: string): Promise<void>;
   /** The paths of the files directly in a folder, or none if there is no such folder. */
   list(folder: string): Promise<string[]>;
+  /** Where the device can tell. Copies of sent work then make way before the camera finds the disk full. */
+  freeBytes?(): Promise<number>;
 }
 
 /** `get` gives null only when the value was never set. A store that cannot be read rejects. */
@@ -48,4 +50,6 @@ export interface Ports {
   newId: () => string;
   /** Called once for each notification, and never for those that stood before the first sign-in. */
   notify: (notification: TaskNotification, language: Language) => Promise<void>;
+  /** Told of each exception that a command turned into `not_saved`, or that background work got over. */
+  reportFault?: (fault: unknown) => void;
 }

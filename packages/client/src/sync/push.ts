@@ -1,0 +1,123 @@
+import { limits, outboxReplySchema, type EntryResult, type Refusal } from '@emt/domain';
+import type { Result } from '../api';
+import { compressed, jsonBody, readJson, type Send } from '../gateway/request';
+import type { Clock } from '../ports';
+import { done, fail, failureOf } from '../result';
+import { enterEpoch, keepEntries } from '../store/copies';
+import { progressOf, taskIdOf, type Queued, type WorkStore } from '../store/tables';
+import { createRetries } from './backoff';
+import { createPortion } from './portion';
+
+export interface Pusher {
+  /** Offers the gateway each entry that is queued and due, once. */
+  push: (signal: AbortSignal) => Promise<Result>;
+  reset: () => void;
+}
+
+/** After a restore, what an entry depends on may still be on another phone. */
+const mayPassLater = ({ status }: Refusal): boolean => status === 404 || status === 409;
+
+const sameRecord = (a: Queued, b: Queued): boolean =>
+  a.entry.entityId === b.entry.entityId && a.entry.entity === b.entry.entity && taskIdOf(a) === taskIdOf(b);
+
+export function createPusher(store: WorkStore, send: Send, clock: Clock, onDue: () => void): Pusher {
+  const portion = createPortion(clock, 1, limits.entriesPerBatch);
+  /** By task: nothing of it goes, so that its order is kept while other tasks go on. */
+  const setAside = createRetries(clock, onDue);
+  /** By task: its resent entries wait, unless newer work has to follow them. */
+  const early = createRetries(clock, onDue);
+
+  function dueEntries(): Queued[][] {
+    const fresh = store.all('outbox');
+    const followed = new Set(store.count('resends') > 0 ? fresh.map(taskIdOf) : []);
+    const resends = store
+      .all('resends')
+      .filter((queued) => followed.has(taskIdOf(queued)) || !early.isWaiting(taskIdOf(queued)));
+    return [resends, [...fresh]];
+  }
+
+  function record(batch: readonly Queued[], results: readonly EntryResult[]): Promise<void> {
+    return store.commit((writes) => {
+      const offered = new Set(batch);
+      const accepted: Queued[] = [];
+      // An entry that comes through after a later one for the same record would undo that one.
+      const behind: Queued[] = [];
+      for (const resend of store.all('resends')) {
+        if (offered.has(resend)) break;
+        behind.push(resend);
+      }
+
+      batch.forEach((queued, index) => {
+        const { entry, clientName } = queued;
+        const result = results[index];
+        const resend = store.get('resends', entry.id);
+        if (result?.ok === false && resend && mayPassLater(result)) {
+          writes.put('resends', entry.id, { ...resend, failure: failureOf(result) });
+          behind.push(resend);
+          // Until the ERP has pushed the task again, newer work on it could only be refused.
+          (result.reason === 'not_found' ? setAside : early).postpone(taskIdOf(queued));
+          return;
+        }
+        writes.remove(entry.resent ? 'resends' : 'outbox', entry.id);
+        if (result?.ok === false) {
+          writes.put('refused', entry.id, { entry, clientName, failure: failureOf(result) });
+          writes.remove('uploads', entry.id);
+          return;
+        }
+        const overtaken = behind.filter((other) => sameRecord(other, queued));
+        for (const other of overtaken) writes.remove('resends', other.entry.id);
+        if (entry.resent) return;
+        writes.put('acknowledged', entry.id, queued);
+        accepted.push(queued);
+      });
+      keepEntries(writes, accepted, clock.nowMs());
+    });
+  }
+
+  /** Succeeds with whether the gateway turned out to have been restored, in which case it took nothing. */
+  async function offer(batch: readonly Queued[], signal: AbortSignal): Promise<Result<boolean>> {
+    const { epoch } = progressOf(store);
+    const sentAt = new Date(clock.nowMs()).toISOString();
+    const body = compressed(jsonBody({ sentAt, epoch, entries: batch.map(({ entry }) => entry) }));
+    const reply = await portion.measure(batch.length, () =>
+      send({ path: '/outbox', body, read: readJson(outboxReplySchema), signal }),
+    );
+    if (!reply.ok) return reply;
+    const { results } = reply.value;
+    const restored = reply.value.epoch !== epoch;
+    if (restored) await enterEpoch(store, reply.value.epoch);
+    else if (batch.every(({ entry }, index) => results[index]?.id === entry.id)) await record(batch, results);
+    else return fail('unreachable');
+    return { ok: true, value: restored };
+  }
+
+  async function push(signal: AbortSignal): Promise<Result> {
+    // A task whose wait ends during the round stays out of it, or its later entries would pass its earlier ones.
+    const skipped = new Set<string>();
+    const goes = (queued: Queued): boolean => {
+      if (setAside.isWaiting(taskIdOf(queued))) skipped.add(taskIdOf(queued));
+      return !skipped.has(taskIdOf(queued));
+    };
+    for (let queue of dueEntries()) {
+      for (;;) {
+        queue = queue.filter(goes);
+        const batch = queue.slice(0, portion.size());
+        if (!batch[0]) break;
+        const result = await offer(batch, signal);
+        if (result.ok && result.value) return push(signal);
+        if (result.ok) queue = queue.slice(batch.length);
+        else if (result.reason !== 'too_large' && result.reason !== 'internal') return result;
+        // The batches have shrunk down to the one entry that is at fault.
+        else if (batch.length === 1) setAside.postpone(taskIdOf(batch[0]));
+      }
+    }
+    return done;
+  }
+
+  return {
+    push,
+    reset() {
+      for (const state of [portion, setAside, early]) state.reset();
+    },
+  };
+}
