@@ -1,0 +1,24 @@
+/** Libraries that ship only ES modules or untranspiled source. */
+const untranspiled = [
+  '(@|jest-)?expo',
+  '@?react-native',
+  '@react-navigation',
+  'standard-navigation',
+  '@formatjs',
+  '@shopify',
+  'lucide-react-native',
+  'supercluster',
+  'kdbush',
+  'tinybase',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/config'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`, '/@react-native/babel-preset/'],
+  clearMocks: true,
+});
+
+module.exports = { projects: [project('android'), project('ios')], testTimeout: 120_000 };
