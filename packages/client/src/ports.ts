@@ -43,6 +43,8 @@ export interface Ports {
   deviceModel: string;
   fetch: typeof fetch;
   openDatabase: (name: string) => Promise<Database>;
+  /** Where there is room for only a few databases. Given those that a sign-out has left empty, once closed. */
+  deleteDatabase?: (name: string) => Promise<void>;
   files: Files;
   secrets: Secrets;
   clock: Clock;

@@ -69,7 +69,8 @@ export function createAccounts(ports: Ports, host: Host & { seated: (seat: Seat)
       const forgotten = await attempt(ports, () => ports.secrets.set(tokenName(tenant), ''));
       await attempt(ports, async () => {
         const storage = await openStorage(ports, tenant.storeName);
-        await storage.wipe().finally(() => storage.store.close());
+        const { empty } = await storage.wipe().finally(() => storage.store.close());
+        if (empty) await ports.deleteDatabase?.(tenant.storeName);
         const row = { ...tenant, wiped: forgotten.ok };
         await store.commit((writes) => writes.put('tenants', tenant.employeeId, row));
       });

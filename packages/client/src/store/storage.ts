@@ -21,7 +21,7 @@ export interface Storage {
   /** Drops the copies that are too old or in the way, and the files that no row names. */
   tidy(): Promise<void>;
   /** Leaves only the work that the gateway does not have. */
-  wipe(): Promise<void>;
+  wipe(): Promise<{ empty: boolean }>;
 }
 
 /** SQLite, the phones' file systems and the browser's each have their own words for it. */
@@ -104,6 +104,8 @@ export async function openStorage(ports: Ports, name: string, onCommit?: () => v
         setProgress(store, writes, { cursor: null, unconfirmedIds: null, syncedAtMs: null });
       });
       await removeOrphans();
+      const work = ['outbox', 'resends', 'refused', 'uploads'] as const;
+      return { empty: work.every((kind) => store.count(kind) === 0) };
     },
   };
 }
