@@ -4,7 +4,6 @@ export default defineConfig({
   test: {
     include: ['{packages,apps/gateway,dev,test}/**/*.test.ts'],
     exclude: ['**/node_modules/**', 'test/bundles/**'],
-    globalSetup: 'test/support/template-database.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

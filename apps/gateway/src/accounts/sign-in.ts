@@ -1,0 +1,59 @@
+import { refuse, type LoginReply, type Outcome } from '@emt/domain';
+import type { Context } from '../context';
+import type { Queries } from '../db/database';
+import { bindDevice } from '../devices/binding';
+import { passwordMatches } from './passwords';
+import { throttled } from './throttle';
+
+interface SignIn {
+  employeeCode: string;
+  password: string;
+  model: string;
+  installId: string;
+  address: string;
+}
+
+/** The device's state is revealed only after a correct password. */
+export async function signIn(
+  { clock, tokens, company }: Pick<Context, 'clock' | 'tokens' | 'company'>,
+  database: Queries,
+  { employeeCode, password, model, installId, address }: SignIn,
+): Promise<Outcome<LoginReply>> {
+  const nowMs = clock.nowMs();
+  const account = await database.run((db) =>
+    db
+      .selectFrom('employees')
+      .leftJoin('devices', (join) =>
+        join.onRef('devices.employeeId', '=', 'employees.id').on('unboundAt', 'is', null),
+      )
+      .select(['employees.id', 'passwordHash', 'installId'])
+      .where('employeeCode', '=', employeeCode)
+      .where('active', '=', true)
+      .executeTakeFirst(),
+  );
+  const attempt = { employeeCode, address, fromBoundDevice: account?.installId === installId, nowMs };
+  const verdict = await throttled(database, attempt, () => passwordMatches(account?.passwordHash, password));
+  if (verdict !== 'right' || !account)
+    return refuse(verdict === 'throttled' ? 'throttled' : 'invalid_credentials');
+
+  return database.transaction(async (db) => {
+    // Read again under a lock: a reset or deactivation during the slow check must not leave a new session behind it.
+    const employee = await db
+      .selectFrom('employees')
+      .select(['id', 'employeeCode', 'name', 'role', 'supervisorId', 'language', 'active'])
+      .where('id', '=', account.id)
+      .where('passwordHash', '=', account.passwordHash)
+      .where('active', '=', true)
+      .forShare()
+      .executeTakeFirst();
+    if (!employee) return refuse('invalid_credentials');
+    const device = await bindDevice(db, { employeeId: employee.id, installId, model }, new Date(nowMs));
+    if (!device.ok) return device;
+    const session = await db
+      .insertInto('sessions')
+      .values({ deviceId: device.value, lastActiveAt: new Date(nowMs) })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return { ok: true, value: { token: await tokens.issue(employee.id, session.id), employee, company } };
+  });
+}

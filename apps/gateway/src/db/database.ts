@@ -1,0 +1,115 @@
+import pg from 'pg';
+import { createQueryBuilders, type Db } from './connection';
+
+/** Leaves time to send the 503 within the 10 s that the contract promises. */
+const patienceMs = 9500;
+const maxAttempts = 3;
+
+export class DatabaseUnavailable extends Error {
+  override readonly name = 'DatabaseUnavailable';
+}
+
+export interface Queries {
+  /** Runs statements that each commit by themselves. */
+  run: <T>(work: (db: Db) => Promise<T>) => Promise<T>;
+  /** `work` runs again if it loses a race, so it must have no effect outside the database that cannot be repeated. */
+  transaction: <T>(work: (db: Db) => Promise<T>) => Promise<T>;
+}
+
+/** Each call gives up with `DatabaseUnavailable` after 9.5 s, waits for the pool and for locks included. */
+export interface Database extends Queries {
+  /** Calls that share the 9.5 s between them, for one request. */
+  budgeted: () => Queries;
+  close: () => Promise<void>;
+}
+
+const hasCode = (error: unknown, pattern: RegExp): boolean =>
+  error instanceof pg.DatabaseError && pattern.test(error.code ?? '');
+
+/** A deadlock, or a unique key that another transaction took first. */
+const lostRace = (error: unknown): boolean => hasCode(error, /^(40P01|23505)$/);
+
+/** Connection faults, lack of resources, timeouts, shutdowns, and a primary that has become read-only. */
+const isOutage = (error: unknown): boolean => hasCode(error, /^(08|53|57|25P03|25006)/);
+
+async function transact<T>(connection: pg.PoolClient, work: () => Promise<T>): Promise<T> {
+  for (let attempt = 1; ; attempt++) {
+    await connection.query('begin');
+    try {
+      const result = await work();
+      await connection.query('commit');
+      return result;
+    } catch (error) {
+      await connection.query('rollback');
+      if (attempt === maxAttempts || !lostRace(error)) throw error;
+    }
+  }
+}
+
+export function openDatabase(url: string, connections: number): Database {
+  const builderFor = createQueryBuilders();
+  const broken = new WeakSet<pg.ClientBase>();
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: connections,
+    connectionTimeoutMillis: patienceMs,
+    idleTimeoutMillis: 5 * 60_000,
+    // The server must let go of locks by itself when a gateway vanishes without closing its connections.
+    statement_timeout: patienceMs,
+    idle_in_transaction_session_timeout: patienceMs,
+    // Compiling a plan takes far longer than any of these queries runs.
+    options: '-c jit=off',
+  });
+  pool.on('connect', (connection) => connection.on('error', () => broken.add(connection)));
+  // The pool has already dropped the idle connection that failed, and opens another when one is needed.
+  pool.on('error', () => undefined);
+
+  async function withConnection<T>(
+    budget: { leftMs: number },
+    work: (connection: pg.PoolClient) => Promise<T>,
+  ): Promise<T> {
+    const startMs = performance.now();
+    let timer: NodeJS.Timeout | undefined;
+    const expiry = new Promise<never>((_, reject) => {
+      timer = setTimeout(
+        () => reject(new DatabaseUnavailable('The database did not answer in time.')),
+        budget.leftMs,
+      );
+    });
+    const connecting = pool.connect();
+    let connection: pg.PoolClient | undefined;
+    let discard = false;
+    try {
+      connection = await Promise.race([connecting, expiry]);
+      return await Promise.race([work(connection), expiry]);
+    } catch (error) {
+      // Closing the connection rolls back whatever was under way, and fails whatever `work` tries next.
+      discard =
+        !connection || broken.has(connection) || error instanceof DatabaseUnavailable || isOutage(error);
+      throw discard ? new DatabaseUnavailable('The database is unavailable.', { cause: error }) : error;
+    } finally {
+      clearTimeout(timer);
+      budget.leftMs -= Math.round(performance.now() - startMs);
+      connecting.then(
+        (held) => held.release(discard),
+        () => undefined,
+      );
+    }
+  }
+
+  function budgeted(): Queries {
+    const budget = { leftMs: patienceMs };
+    return {
+      run: (work) => withConnection(budget, (connection) => work(builderFor(connection))),
+      transaction: (work) =>
+        withConnection(budget, (connection) => transact(connection, () => work(builderFor(connection)))),
+    };
+  }
+
+  return {
+    budgeted,
+    run: (work) => budgeted().run(work),
+    transaction: (work) => budgeted().transaction(work),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,87 @@
+import { createCalendar } from '@emt/domain';
+import compress from '@fastify/compress';
+import fastifyStatic from '@fastify/static';
+import type { FastifyBaseLogger } from 'fastify';
+import { requireSession, requireSupervisor } from './accounts/require-session';
+import { accountRoutes, signInRoute } from './accounts/routes';
+import { createTokens } from './accounts/tokens';
+import type { Clock, Context } from './context';
+import type { Database } from './db/database';
+import { deviceRoutes } from './devices/routes';
+import { createApp, type App } from './http/app';
+import { serveBrowserApp } from './http/browser-app';
+import { addGuards } from './http/guards';
+import { mediaRoutes } from './media/routes';
+import { openVolume } from './media/volume';
+import { healthRoutes } from './operations/health';
+import { tidyHourly } from './operations/housekeeping';
+import { createMetrics } from './operations/metrics';
+import { observeRequests } from './operations/observe';
+import { companyOf, type Settings } from './settings';
+import { syncRoutes } from './sync/routes';
+import { taskRoutes } from './tasks/routes';
+import { createTemplates } from './tasks/templates';
+
+export interface GatewayParts {
+  settings: Settings;
+  /** Already migrated. Whoever opened it closes it, after the gateway. */
+  database: Database;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  /** The folder of the built browser app, if it is to be served. */
+  browserApp?: string;
+}
+
+export interface Gateway {
+  /** `listen` starts it, and `close` stops it once the requests under way are answered. */
+  app: App;
+  context: Context;
+}
+
+export async function createGateway({
+  settings,
+  database,
+  clock,
+  log,
+  browserApp,
+}: GatewayParts): Promise<Gateway> {
+  const context: Context = {
+    settings,
+    database,
+    clock,
+    log,
+    company: companyOf(settings),
+    calendar: createCalendar(settings.COMPANY_TIME_ZONE),
+    templates: createTemplates(),
+    tokens: createTokens(settings.JWT_SECRET),
+    volume: await openVolume(settings.MEDIA_DIR),
+    metrics: createMetrics(),
+  };
+
+  const app = createApp(settings, database, log);
+  observeRequests(app, context.metrics);
+  await addGuards(app, context);
+  await app.register(compress, { encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
+  await app.register(fastifyStatic, { root: settings.MEDIA_DIR, serve: false, cacheControl: false });
+  if (browserApp) await serveBrowserApp(app, browserApp);
+
+  healthRoutes(app);
+  signInRoute(app, context);
+
+  await app.register(async (employees: App) => {
+    requireSession(employees, context);
+    accountRoutes(employees, context);
+    syncRoutes(employees, context);
+    mediaRoutes(employees, context);
+    taskRoutes(employees, context);
+
+    await employees.register((supervisors: App, _options, ready) => {
+      requireSupervisor(supervisors);
+      deviceRoutes(supervisors, context);
+      ready();
+    });
+  });
+
+  app.addHook('onClose', tidyHourly(context));
+  return { app, context };
+}

@@ -1,0 +1,70 @@
+import type { EntryResult } from '@emt/domain';
+import type { Caller } from '../accounts/sessions';
+import type { Context } from '../context';
+import type { Db } from '../db/connection';
+import type { Queries } from '../db/database';
+import { insertRows, writeTogether } from '../db/statements';
+import { seal } from '../reports/seal';
+import { lockAndRead, receive } from './batch';
+import { historyRenewals, pastVisitWrites } from './history-writes';
+import { judge, type Judgement } from './judge';
+import { recordWrites } from './record-writes';
+
+type Needs = Pick<Context, 'clock' | 'company' | 'settings' | 'templates' | 'volume' | 'metrics' | 'log'>;
+
+/** Phones keep their copies for a week. Outside this time after a restore, nobody can silence an alert by `resent`. */
+const resendWindowMs = 14 * 24 * 60 * 60 * 1000;
+
+async function write(
+  { company }: Needs,
+  db: Db,
+  { employee, deviceId }: Caller,
+  { updates, audit }: Judgement,
+  now: Date,
+): Promise<void> {
+  const seals = updates
+    .filter(({ before, file }) => file.status === 'completed' && before.status !== 'completed')
+    .map(({ file }) => seal(file, company, employee));
+  await writeTogether(db, [
+    ...recordWrites(updates, now),
+    ...pastVisitWrites(updates, company),
+    ...insertRows('sealedReports', seals),
+    ...insertRows(
+      'outboxEntries',
+      audit.map((verdict) => ({ ...verdict, employeeId: employee.id, deviceId, receivedAt: now })),
+    ),
+  ]);
+  // Last, because people at one site share this row, and it stays locked until the commit.
+  await writeTogether(db, historyRenewals(updates));
+}
+
+/** Takes a batch in one transaction: its changes, its verdicts and all that follows from them commit together. */
+export async function push(
+  needs: Needs,
+  database: Queries,
+  caller: Caller,
+  { sentAt, entries, arrivedMs }: { sentAt: string; entries: unknown[]; arrivedMs: number },
+): Promise<EntryResult[]> {
+  const batch = entries.map(receive);
+  const now = new Date(needs.clock.nowMs());
+  const facts = {
+    clockSkewS: Math.round((Date.parse(sentAt) - arrivedMs) / 1000),
+    restored: caller.restoredAt !== null && now.getTime() - caller.restoredAt.getTime() < resendWindowMs,
+  };
+
+  const { results, updates, audit } = await database.transaction(async (db) => {
+    const judgement = judge(batch, await lockAndRead(db, needs.templates, caller, batch), facts);
+    await write(needs, db, caller, judgement, now);
+    return judgement;
+  });
+
+  for (const { refusal } of audit) if (refusal) needs.metrics.refusedEntries.inc({ reason: refusal.reason });
+  for (const { before, file } of updates) {
+    for (const item of before.media.filter(({ id }) => !file.media.some((kept) => kept.id === id))) {
+      await needs.volume
+        .discard(item)
+        .catch((error: unknown) => needs.log.error({ err: error }, 'a deleted file was left behind'));
+    }
+  }
+  return results;
+}

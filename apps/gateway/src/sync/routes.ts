@@ -1,0 +1,57 @@
+import { entrySchema, instant, limits, outboxReplySchema, refuse, syncReplySchema, text } from '@emt/domain';
+import * as z from 'zod';
+import type { Context } from '../context';
+import type { App } from '../http/app';
+import { pull } from './pull';
+import { push } from './push';
+
+const { $schema, ...entryReference } = z.toJSONSchema(entrySchema, { io: 'input' });
+
+const outboxSchema = z.object({
+  sentAt: instant.describe("By the phone's clock, which the gateway measures against its own."),
+  // Each entry is parsed on its own, so that a malformed one is refused alone.
+  entries: z.array(z.unknown().meta(entryReference)).meta({ maxItems: limits.entriesPerBatch }),
+  epoch: z
+    .string()
+    .nullish()
+    .describe(
+      "The last epoch that the phone saw. If it is not the gateway's, nothing is taken and `results` is empty.",
+    ),
+});
+
+export function syncRoutes(app: App, context: Context): void {
+  app.get(
+    '/sync',
+    {
+      schema: {
+        summary: 'What has changed since a cursor',
+        querystring: z.object({ since: text(1000).default('') }),
+        response: { 200: syncReplySchema },
+      },
+    },
+    async ({ database, caller, query }, reply) =>
+      reply.sendJsonText(await database.run((db) => pull(context, db, caller, query.since))),
+  );
+
+  app.post(
+    '/outbox',
+    {
+      schema: {
+        summary: 'Send a batch of entries',
+        body: outboxSchema,
+        response: { 200: outboxReplySchema },
+      },
+    },
+    async ({ database, caller, body }, reply) => {
+      const { epoch } = caller;
+      if (body.entries.length > limits.entriesPerBatch) {
+        return reply.refuse(refuse('too_large', `A batch holds at most ${limits.entriesPerBatch} entries.`));
+      }
+      // New work may rest on work that a restore has lost, which the phone must send again first.
+      if ((body.epoch ?? epoch) !== epoch) return { results: [], epoch };
+      // A slow upload is not a wrong clock, so skew is measured from when the request began.
+      const arrivedMs = context.clock.nowMs() - reply.elapsedTime;
+      return { results: await push(context, database, caller, { ...body, arrivedMs }), epoch };
+    },
+  );
+}

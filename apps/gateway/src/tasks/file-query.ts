@@ -1,0 +1,88 @@
+import {
+  clientSchema,
+  collections,
+  elevatorSchema,
+  taskFileSchema,
+  taskSchema,
+  limits,
+  type Collection,
+  type TaskFileData,
+} from '@emt/domain';
+import { sql, type RawBuilder } from 'kysely';
+import { column, snakeCase } from '../db/statements';
+
+// PostgreSQL writes a task file's JSON itself, so a pull passes it on without parsing it. The column lists come
+// from the domain's schemas, so a column that is not part of the contract can never leak.
+
+function field(table: string, name: string): string {
+  const value = `${table}.${column(name)}`;
+  const isInstant = name === 'at' || name.endsWith('At');
+  return `${isInstant ? `to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : value} as "${name}"`;
+}
+
+const fields = (table: string, schema: { shape: object }): string =>
+  Object.keys(schema.shape)
+    .map((name) => field(table, name))
+    .join(', ');
+
+const fieldsOf = (table: string, collection: Collection): string =>
+  fields(table, taskFileSchema.shape[collection].element);
+
+const list = (query: string): string => `array(select item from (${query}) item)`;
+
+const records = collections.map(
+  (name) =>
+    `${list(`select ${fieldsOf('r', name)} from ${snakeCase(name)} r where r.task_id = tasks.id order by r.seq`)} as "${name}"`,
+);
+
+const client = `(select item from (select ${fields('c', clientSchema)} from clients c where c.id = tasks.client_id) item)`;
+
+const elevators = list(`
+  select ${fields('e', elevatorSchema)},
+    array(select qr_code from retired_qr_codes where elevator_id = e.id and retired_at >= tasks.created_at) as "formerQrCodes"
+  from elevators e where e.client_id = tasks.client_id order by e.id`);
+
+/** The newest version, until the assignee's first visit names one. */
+const templateVersion = `coalesce(
+  (tasks.frozen ->> 'templateVersion')::integer,
+  (select template_version from visits where task_id = tasks.id and by = tasks.assignee_id order by seq limit 1),
+  (select max(version) from checklist_templates where id = tasks.checklist_template_id))`;
+
+const people = list(`
+  select id, name from employees
+  where id = any(tasks.former_assignee_ids || tasks.assignee_id || array(select by from status_changes where task_id = tasks.id))`);
+
+const openFindings = list(`
+  select ${fieldsOf('f', 'findings')} from findings f
+  where f.elevator_id = unit.id and f.task_id <> tasks.id and not exists (
+    select from repairs where finding_id = f.id and finding_task_id = f.task_id and task_id <> tasks.id)
+  order by f.seq`);
+
+const history = list(`
+  select unit.id as "elevatorId",
+    array(
+      select content from past_visits where elevator_id = unit.id and task_id <> tasks.id
+      order by seq desc limit ${limits.pastVisits}) as visits,
+    ${openFindings} as "openFindings"
+  from unnest(tasks.elevator_ids) unit (id) where tasks.completed_at is null`);
+
+const file = (historyQuery: string): string => `(select row_to_json(file) from (select
+  ${fields('tasks', taskSchema)},
+  ${client} as client,
+  ${elevators} as elevators,
+  ${templateVersion} as "templateVersion",
+  tasks.former_assignee_ids as "formerAssigneeIds",
+  ${people} as people,
+  ${records.join(',\n')},
+  ${historyQuery} as history,
+  tasks.frozen,
+  (select fingerprint from sealed_reports where task_id = tasks.id and tasks.completed_at is not null) as fingerprint
+) file)`;
+
+type FileJson = RawBuilder<TaskFileData>;
+
+/** The file of the row of `tasks` at hand. */
+export const taskFileJson: FileJson = sql.raw(file(history));
+
+/** Only marking a finding fixed depends on the elevators' history, so most pushes go without it. */
+export const taskFileJsonWithoutHistory: FileJson = sql.raw(file(`'[]'::json`));

@@ -1,0 +1,59 @@
+import type { Calendar, Employee } from '@emt/domain';
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../db/connection';
+
+// Who may see what. Sync, media, reports and devices all ask here.
+
+type Person = Pick<Employee, 'id' | 'role'>;
+
+const dayMs = 24 * 60 * 60 * 1000;
+
+/** A supervisor's direct reports, plus anyone else who has no active supervisor. */
+const teamOf = (supervisorId: string): RawBuilder<string> => sql`(
+  select member.id from employees member
+  left join employees boss on boss.id = member.supervisor_id and boss.active and boss.role = 'supervisor'
+  where member.id <> ${supervisorId} and coalesce(boss.id, ${supervisorId}) = ${supervisorId})`;
+
+/** The ids of the people whose tasks and devices someone may see, for use after IN. */
+export const peopleOf = ({ id, role }: Person): RawBuilder<string> =>
+  role === 'supervisor' ? sql`(select ${id}::text union all ${teamOf(id)})` : sql`(${id})`;
+
+/** Whether someone may read the row of `tasks` at hand, however old it is. */
+export const readableBy = (person: Person): RawBuilder<boolean> =>
+  sql`(not tasks.cancelled and tasks.assignee_id in ${peopleOf(person)})`;
+
+export async function mayRead(db: Db, person: Person, taskId: string): Promise<boolean> {
+  const task = await db
+    .selectFrom('tasks')
+    .select('id')
+    .where('id', '=', taskId)
+    .where(readableBy(person))
+    .executeTakeFirst();
+  return task !== undefined;
+}
+
+/** The tasks that belong on someone's phone now, with the revision of each one's file. */
+export function phoneScope(
+  person: Person,
+  calendar: Calendar,
+  nowMs: number,
+): RawBuilder<{ id: string; revision: string }> {
+  const endOfDay = (daysAhead: number): Date => new Date(calendar.startOfDayMs(nowMs, daysAhead + 1));
+  const open = (people: RawBuilder<string>, when: RawBuilder<boolean>) => sql`
+    select t.id, t.revision # coalesce((select revision from history_revisions where client_id = t.client_id), 0) as revision
+    from tasks t where assignee_id in ${people} and completed_at is null and not cancelled and ${when}`;
+  const completed = (people: RawBuilder<string>, daysBack: number) => sql`
+    select id, revision from tasks where assignee_id in ${people} and completed_at >= ${new Date(nowMs - daysBack * dayMs)}`;
+
+  const self = sql<string>`(${person.id})`;
+  const parts = [open(self, sql`scheduled_at < ${endOfDay(7)}`), completed(self, 14)];
+  if (person.role === 'supervisor') {
+    const team = teamOf(person.id);
+    parts.push(
+      open(team, sql`scheduled_at < ${endOfDay(1)}`),
+      open(team, sql`scheduled_at >= ${endOfDay(1)} and status = 'awaiting_approval'`),
+      completed(team, 2),
+    );
+  }
+  return sql`(${sql.join(parts, sql` union all `)})`;
+}
