@@ -4,9 +4,9 @@ import { osName } from 'expo-device';
 import { Linking, Vibration } from 'react-native';
 import type { Platform } from '../platform';
 import { systemClock } from '../shared/clock';
-import { openSqlite } from '../shared/database';
 import { deviceLanguage } from '../shared/language';
 import { createCamera, openRearCamera } from './camera';
+import { createDatabases } from './database';
 import { downloadPdf } from './download';
 import { fontFamily, registerFonts } from './fonts';
 import { LeafletMap } from './leaflet-map';
@@ -15,7 +15,6 @@ import { locator } from './locator';
 import { createMediaViews } from './media-views';
 import { createNotifications } from './notifications';
 import { createStorage } from './storage';
-import { createTabLock } from './tab-lock';
 
 /** Where the app meets the world outside the browser. */
 interface Surroundings {
@@ -32,7 +31,6 @@ export function createBrowserAdapters({
 }: Surroundings = {}): { ports: Ports; platform: Platform } {
   const { files, secrets, blobAt } = createStorage();
   const notifications = createNotifications();
-  const holdTabLock = createTabLock();
   registerFonts();
 
   return {
@@ -40,10 +38,7 @@ export function createBrowserAdapters({
       gatewayUrl,
       deviceModel: osName ? `Web (${osName})` : 'Web',
       fetch,
-      async openDatabase(name) {
-        await holdTabLock();
-        return openSqlite(name);
-      },
+      ...createDatabases(),
       files,
       secrets,
       clock: systemClock,

@@ -1,3 +1,5 @@
+import { onceItSucceeds } from '../shared/once';
+
 /** Long enough for a page that is being reloaded to let go. */
 const handOverMs = 1500;
 
@@ -18,11 +20,4 @@ function acquire(): Promise<void> {
  * Only one tab can hold SQLite's files, and SQLite never recovers from finding them taken. So it is not started
  * until this lock is held, and a second tab can try again once the first has closed.
  */
-export function createTabLock(): () => Promise<void> {
-  let held: Promise<void> | null = null;
-  return () =>
-    (held ??= acquire().catch((error: unknown) => {
-      held = null;
-      throw error;
-    }));
-}
+export const createTabLock = (): (() => Promise<void>) => onceItSucceeds(acquire);

@@ -2,6 +2,7 @@ import type { Ports, Secrets } from '@emt/client';
 import { getRandomBytesAsync } from 'expo-crypto';
 import { Directory, Paths } from 'expo-file-system';
 import { openSqlite } from '../shared/database';
+import { onceItSucceeds } from '../shared/once';
 
 const keyName = 'database-key';
 const keyBytes = 32;
@@ -22,13 +23,12 @@ async function loadKey(secrets: Secrets, folder: Directory): Promise<string> {
 export function createDatabaseOpener(secrets: Secrets): Ports['openDatabase'] {
   const folder = new Directory(Paths.document, 'databases');
   // Shared, so that two databases opened at once cannot each make a key.
-  let key: Promise<string> | null = null;
+  const key = onceItSucceeds(() => loadKey(secrets, folder));
 
   return async (name) => {
-    key ??= loadKey(secrets, folder).catch((error: unknown) => {
-      key = null;
-      throw error;
-    });
-    return openSqlite(name, { directory: folder.uri, keyHex: await key });
+    const keyHex = await key();
+    const database = await openSqlite(name, folder.uri);
+    await database.exec(`PRAGMA key = "x'${keyHex}'"`);
+    return database;
   };
 }

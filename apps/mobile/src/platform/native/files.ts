@@ -39,4 +39,5 @@ export const files: Files = {
       const entries = directory.exists ? directory.list() : [];
       return entries.filter((entry) => entry instanceof File).map(({ name }) => `${folder}/${name}`);
     }),
+  freeBytes: () => attempt(() => Paths.availableDiskSpace),
 };
