@@ -29,7 +29,19 @@ export function Badge({ label, icon, tone = 'quiet', bare }: BadgeProps): ReactN
   );
 }
 
+/** Badges side by side, wrapping closely. */
+export function Badges({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.badges}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    rowGap: space.xs,
+    marginTop: space.xs,
+  },
   badge: {
     maxWidth: '100%',
     alignSelf: 'flex-start',

@@ -108,6 +108,18 @@ export function IconButton({
   );
 }
 
+/** For a screen's header, where an icon alone would not be understood. */
+export function HeaderButton({ label, onPress, icon }: Action & { icon: Glyph }): ReactNode {
+  return (
+    <Touchable onPress={onPress} style={styles.button}>
+      <Icon icon={icon} color="indicator" size={20} />
+      <Text variant="caption" strong color="indicator">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   frame: { maxWidth: '100%' },
   grow: { flexGrow: 1, flexShrink: 1 },

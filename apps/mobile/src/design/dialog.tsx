@@ -3,21 +3,23 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-nativ
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../hooks/language';
 import { Button } from './button';
-import { Directed } from './layout';
+import { Directed, Stack } from './layout';
 import { Plate } from './plate';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { space } from './tokens';
+import { size, space } from './tokens';
 
 interface DialogProps {
   title: string;
   /** Called by the back button and the escape key. */
   onClose: () => void;
+  /** The buttons, which stay in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered. On a phone it covers toasts, so show a failure inside it. */
-export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
+export function Dialog({ title, onClose, footer, children }: DialogProps): ReactNode {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -29,15 +31,16 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
       onRequestClose={onClose}
     >
       <Directed style={{ backgroundColor: colors.scrim, paddingTop: top, paddingBottom: bottom }}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-            <Plate style={styles.dialog}>
+        <KeyboardAvoidingView behavior="padding" style={styles.centre}>
+          <Plate style={styles.dialog}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <Text role="heading" variant="heading">
                 {title}
               </Text>
               {children}
-            </Plate>
-          </ScrollView>
+            </ScrollView>
+            {footer ? <Stack style={[styles.footer, { borderColor: colors.edge }]}>{footer}</Stack> : null}
+          </Plate>
         </KeyboardAvoidingView>
       </Directed>
     </Modal>
@@ -77,10 +80,17 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     <ConfirmContext value={confirm}>
       {children}
       {open && (
-        <Dialog title={open.title} onClose={() => answer(false)}>
+        <Dialog
+          title={open.title}
+          onClose={() => answer(false)}
+          footer={
+            <>
+              <Button kind="main" tone={open.tone} label={open.confirmLabel} onPress={() => answer(true)} />
+              <Button label={open.cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} />
+            </>
+          }
+        >
           {open.message ? <Text>{open.message}</Text> : null}
-          <Button kind="main" tone={open.tone} label={open.confirmLabel} onPress={() => answer(true)} />
-          <Button label={open.cancelLabel ?? t('common.cancel')} onPress={() => answer(false)} />
         </Dialog>
       )}
     </ConfirmContext>
@@ -88,7 +98,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.gutter },
-  dialog: { width: '100%', maxWidth: 440 },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.gutter },
+  dialog: { width: '100%', maxWidth: 440, flexShrink: 1, marginVertical: space.gutter, padding: 0, gap: 0 },
+  content: { padding: space.gutter, gap: space.md },
+  footer: { paddingHorizontal: space.gutter, paddingVertical: space.md, borderTopWidth: size.hairline },
 });

@@ -4,11 +4,20 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { size, space, type Tone } from './tokens';
 
+interface IndicatorProps {
+  value: string;
+  large?: boolean;
+  /** Names a value whose changes screen readers should announce. */
+  label?: string;
+}
+
 /** A time or a count in a dark window, as a floor number is shown. */
-export function Indicator({ value, large }: { value: string; large?: boolean }): ReactNode {
+export function Indicator({ value, large, label }: IndicatorProps): ReactNode {
   const { colors, dark } = useTheme();
   return (
     <View
+      role={label ? 'status' : undefined}
+      aria-label={label}
       style={[
         styles.window,
         large && styles.large,

@@ -62,6 +62,7 @@ export function TextField({
           placeholderTextColor={colors.quiet}
           keyboardAppearance={dark ? 'dark' : 'light'}
           secureTextEntry={secureTextEntry && !revealed}
+          {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -146,7 +147,18 @@ export function SearchField(props: SearchFieldProps): ReactNode {
   );
 }
 
+/** A search field from edge to edge, for a screen's `top`. */
+export function SearchBar(props: SearchFieldProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.bar, { backgroundColor: colors.plate, borderColor: colors.edge }]}>
+      <SearchField {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.gutter, paddingVertical: space.sm, borderBottomWidth: size.hairline },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,6 +13,12 @@ export type TabRoutes = {
 export type Routes = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Password: undefined;
+  Attention: undefined;
+  Archive: { query: string };
+  /** `inQueue` makes a decision lead on to the next task that awaits one. */
+  Review: { taskId: string; inQueue?: boolean };
+  Devices: { query: string } | undefined;
   Task: { taskId: string };
   Scan: { taskId: string };
   Checklist: { taskId: string; elevatorId?: string; itemKey?: string };

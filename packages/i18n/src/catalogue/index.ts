@@ -1,12 +1,24 @@
 import { system } from './system';
 import { common } from './common';
 import { failures } from './failures';
+import { account } from './account';
+import { agenda } from './agenda';
+import { sync } from './sync';
+import { approvals } from './approvals';
+import { review } from './review';
+import { team } from './team';
 import { vocabulary } from './vocabulary';
 
 /** Every text of the product. The Arabic, Bengali and Malayalam are model-written. */
 export const catalogue = {
   ...system,
   ...vocabulary,
+  ...team,
+  ...review,
+  ...approvals,
+  ...sync,
+  ...agenda,
+  ...account,
   ...failures,
   ...common,
 };

@@ -1,0 +1,42 @@
+import type { TaskView } from '@emt/client';
+import { checkMover, exceptions, exceptionsOf, movesFor, type Exception, type TaskFile } from '@emt/domain';
+import { submittedAtOf } from '../tasks/day';
+
+export interface Submission {
+  id: string;
+  file: TaskFile;
+  exceptions: Exception[];
+  /** It can be approved with others, unopened. */
+  clean: boolean;
+}
+
+export const awaitsDecision = ({ file, actor }: TaskView): boolean =>
+  file.status === 'awaiting_approval' && movesFor(file, actor).length > 0;
+
+const gravityOf = ({ exceptions: [gravest], clean }: Submission): number =>
+  gravest ? exceptions.indexOf(gravest) : exceptions.length + Number(clean);
+
+/** What awaits this supervisor: the gravest exception first, clean tasks last, and among equals the longest wait. */
+export function queueOf(views: readonly TaskView[]): Submission[] {
+  return views
+    .filter(awaitsDecision)
+    .map(({ file, actor }) => {
+      const found = exceptionsOf(file);
+      return {
+        id: file.id,
+        file,
+        exceptions: found,
+        clean: found.length === 0 && !checkMover(file, 'approve', actor),
+      };
+    })
+    .sort(
+      (a, b) =>
+        gravityOf(a) - gravityOf(b) || Date.parse(submittedAtOf(a.file)) - Date.parse(submittedAtOf(b.file)),
+    );
+}
+
+/** The task to open after this one. The end of the queue leads round to any that were passed over. */
+export function nextAfter(queue: readonly Pick<Submission, 'id'>[], taskId: string): string | undefined {
+  const index = queue.findIndex(({ id }) => id === taskId);
+  return (queue[index + 1] ?? queue.find(({ id }) => id !== taskId))?.id;
+}

@@ -1,0 +1,72 @@
+import type { TaskView } from '@emt/client';
+import { subjectOf } from '@emt/domain';
+import { useQuery } from '@tanstack/react-query';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { EmptyState, IconButton, Screen } from '../../design';
+import { useClient, useLanguage, useLive, usePdf, valueOf } from '../../hooks';
+import { awaitsDecision } from '../approvals/queue';
+import { OnceRead } from '../sync/once-read';
+import { Decision, type OnNext } from './decision';
+import { Deliveries } from './deliveries';
+import { LateEvidence } from './late-evidence';
+import { Presence } from './presence';
+import { Standing } from './standing';
+import { StatusHistory } from './status-history';
+
+/** A task in any status, to be read and decided on. It fills a screen of its own, or the pane beside a list. */
+export function Review({ taskId, onNext }: { taskId: string | undefined; onNext?: OnNext }): ReactNode {
+  const { t } = useLanguage();
+  if (taskId !== undefined) return <ReviewOf key={taskId} taskId={taskId} onNext={onNext} />;
+  return (
+    <Screen title={t('review.title')}>
+      <EmptyState icon={FileText} tone="quiet" title={t('review.choose')} />
+    </Screen>
+  );
+}
+
+function ReviewOf({ taskId, onNext }: { taskId: string; onNext?: OnNext }): ReactNode {
+  const client = useClient();
+  const { t } = useLanguage();
+  const onPhone = useLive(client.task(taskId));
+  const read = useQuery({
+    queryKey: ['task', taskId],
+    queryFn: () => valueOf(client.online.readTask(taskId)),
+    enabled: !onPhone,
+  });
+  const view = onPhone ?? read.data;
+  return view ? (
+    <Evidence view={view} onNext={onNext} />
+  ) : (
+    <Screen title={t('review.title')}>
+      <OnceRead read={read} />
+    </Screen>
+  );
+}
+
+function Evidence({ view, onNext }: { view: TaskView; onNext?: OnNext }): ReactNode {
+  const { t } = useLanguage();
+  const pdf = usePdf();
+  const { file, actor } = view;
+  return (
+    <Screen
+      title={subjectOf(file).client.name}
+      actions={
+        <IconButton
+          icon={FileText}
+          color="indicator"
+          label={t('review.pdf')}
+          busy={pdf.busy}
+          onPress={() => pdf.open({ kind: 'report', taskId: file.id }, file.id)}
+        />
+      }
+      footer={awaitsDecision(view) && <Decision view={view} onNext={onNext} />}
+    >
+      <Standing view={view} />
+      <Presence file={file} />
+      <LateEvidence file={file} />
+      <StatusHistory file={file} />
+      {actor.supervises && <Deliveries file={file} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { Strip } from '../../design';
+import { useAccount, useClient, useLanguage, useLive } from '../../hooks';
+import { useAppNavigation } from '../../navigation/routes';
+
+/** Whatever keeps work from reaching the office: no network, an expired session, refused entries. */
+export function SyncStrips(): ReactNode {
+  const client = useClient();
+  const { t } = useLanguage();
+  const navigation = useAppNavigation();
+  const expired = useAccount().state === 'expired';
+  const offline = useLive(client.sync).state === 'offline';
+  const count = useLive(client.refused).length;
+  return (
+    <>
+      {expired && (
+        <Strip
+          tone="caution"
+          icon={KeyRound}
+          title={t('sync.expired')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
+      {offline && !expired && <Strip tone="caution" icon={WifiOff} title={t('sync.offline')} />}
+      {count > 0 && (
+        <Strip
+          tone="caution"
+          title={t('attention.count', { count })}
+          onPress={() => navigation.navigate('Attention')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { nameOf } from '@emt/domain';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badges, Indicator, Inline, space, Text, Touchable, useTheme } from '../../design';
+import { useClient, useLanguage, useLive, useToday } from '../../hooks';
+import { ConditionBadges, StatusBadge, SyncBadge, VisitTypeBadge } from './task-badges';
+
+interface TaskRowProps {
+  taskId: string;
+  onOpen: (taskId: string) => void;
+  selected?: boolean;
+}
+
+/** Watches its own task, so that a change to one task draws one row. */
+export const TaskRow = memo(function TaskRow({ taskId, onOpen, selected }: TaskRowProps): ReactNode {
+  const { format } = useLanguage();
+  const { colors } = useTheme();
+  const { startMs, endMs } = useToday();
+  const view = useLive(useClient().task(taskId));
+  if (!view) return null;
+  const { file, actor, sync } = view;
+  const atMs = Date.parse(file.scheduledAt);
+
+  return (
+    <Touchable
+      onPress={() => onOpen(taskId)}
+      aria-current={selected}
+      style={[styles.row, selected && { backgroundColor: colors.wash.brand }]}
+    >
+      <Inline style={styles.line}>
+        <Text strong numberOfLines={2} style={styles.words}>
+          {file.client.name}
+        </Text>
+        <Indicator value={format.time(atMs)} />
+      </Inline>
+      <Inline style={styles.line}>
+        <Text variant="caption" color="quiet" numberOfLines={1} style={styles.words}>
+          {file.assigneeId === actor.id ? file.client.address : nameOf(file, file.assigneeId)}
+        </Text>
+        {(atMs < startMs || atMs >= endMs) && (
+          <Text variant="caption" color="quiet">
+            {format.date(atMs)}
+          </Text>
+        )}
+      </Inline>
+      <Badges>
+        <VisitTypeBadge visitType={file.visitType} />
+        <StatusBadge status={file.status} />
+        <ConditionBadges file={file} />
+        <SyncBadge sync={sync} />
+      </Badges>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { padding: space.md, gap: 2 },
+  line: { alignItems: 'flex-start' },
+  words: { flex: 1 },
+});

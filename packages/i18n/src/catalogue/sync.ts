@@ -1,0 +1,103 @@
+import type { Messages } from '../message';
+
+/** Whether work has reached the office, and what was refused. */
+export const sync = {
+  'sync.now': { en: 'Sync now', ar: 'زامن الآن', bn: 'এখনই সিঙ্ক করুন', ml: 'ഇപ്പോൾ സിങ്ക് ചെയ്യുക' },
+  'sync.sent': { en: 'Synced', ar: 'متزامنة', bn: 'সিঙ্ক হয়েছে', ml: 'സിങ്കായി' },
+  'sync.saved': { en: 'Not sent yet', ar: 'لم تُرسل بعد', bn: 'পাঠানো বাকি', ml: 'അയച്ചിട്ടില്ല' },
+  'sync.refused': { en: 'Refused', ar: 'مرفوضة', bn: 'গৃহীত হয়নি', ml: 'നിരസിച്ചു' },
+  'sync.offline': {
+    en: 'Offline. Your work is saved on this device.',
+    ar: 'لا يوجد اتصال. عملك محفوظ على هذا الجهاز.',
+    bn: 'অফলাইন। আপনার কাজ এই ডিভাইসে সংরক্ষিত।',
+    ml: 'ഓഫ്‌ലൈൻ. എല്ലാം ഇവിടെ സേവ് ആകും.',
+  },
+  'sync.expired': {
+    en: 'Sign in again to sync. You can keep working.',
+    ar: 'سجّل الدخول مجددًا للمزامنة. يمكنك متابعة العمل.',
+    bn: 'সিঙ্ক করতে আবার সাইন ইন করুন। কাজ চালিয়ে যেতে পারেন।',
+    ml: 'സിങ്ക് ചെയ്യാൻ വീണ്ടും സൈൻ ഇൻ ചെയ്യുക. ജോലി തുടരാം.',
+  },
+  'attention.title': { en: 'Needs attention', ar: 'يحتاج إلى انتباه', bn: 'নজর দরকার', ml: 'ശ്രദ്ധ വേണ്ടവ' },
+  'attention.count': {
+    en: { one: '{{count}} entry was not accepted', other: '{{count}} entries were not accepted' },
+    ar: {
+      zero: 'قُبلت كل السجلات',
+      one: 'سجل واحد لم يُقبل',
+      two: 'سجلان لم يُقبلا',
+      few: '{{count}} سجلات لم تُقبل',
+      many: '{{count}} سجلًا لم يُقبل',
+      other: '{{count}} سجل لم يُقبل',
+    },
+    bn: { one: '{{count}}টি এন্ট্রি গৃহীত হয়নি', other: '{{count}}টি এন্ট্রি গৃহীত হয়নি' },
+    ml: { one: '{{count}} രേഖ സ്വീകരിച്ചില്ല', other: '{{count}} രേഖകൾ സ്വീകരിച്ചില്ല' },
+  },
+  'attention.refused': {
+    en: 'Not accepted by the office',
+    ar: 'لم يقبلها المكتب',
+    bn: 'অফিস গ্রহণ করেনি',
+    ml: 'ഓഫീസ് സ്വീകരിക്കാത്തവ',
+  },
+  'attention.removal': {
+    en: 'Deletion: {{record}}',
+    ar: 'حذف: {{record}}',
+    bn: 'মুছে ফেলা: {{record}}',
+    ml: 'നീക്കൽ: {{record}}',
+  },
+  'attention.open': { en: 'Open task', ar: 'فتح المهمة', bn: 'কাজটি খুলুন', ml: 'ജോലി തുറക്കുക' },
+  'attention.none': {
+    en: 'Nothing needs attention',
+    ar: 'لا شيء يحتاج إلى انتباه',
+    bn: 'নজর দেওয়ার মতো কিছু নেই',
+    ml: 'ശ്രദ്ധിക്കേണ്ടതായി ഒന്നുമില്ല',
+  },
+  'attention.noneDetail': {
+    en: 'If the office cannot accept an entry, it is listed here with the reason.',
+    ar: 'إن تعذّر على المكتب قبول سجل فسيظهر هنا مع السبب.',
+    bn: 'অফিস কোনো এন্ট্রি নিতে না পারলে তা কারণসহ এখানে দেখা যাবে।',
+    ml: 'ഓഫീസിന് സ്വീകരിക്കാനാകാത്ത രേഖകൾ കാരണസഹിതം ഇവിടെ കാണാം.',
+  },
+  'entity.visit': {
+    en: 'Check-in or check-out',
+    ar: 'تسجيل وصول أو مغادرة',
+    bn: 'চেক ইন বা চেক আউট',
+    ml: 'ചെക്ക് ഇൻ അല്ലെങ്കിൽ ചെക്ക് ഔട്ട്',
+  },
+  'entity.scan': { en: 'Scan', ar: 'مسح رمز', bn: 'স্ক্যান', ml: 'സ്കാൻ' },
+  'entity.answer': {
+    en: 'Checklist answer',
+    ar: 'إجابة في قائمة الفحص',
+    bn: 'চেকলিস্টের উত্তর',
+    ml: 'ചെക്ക്‌ലിസ്റ്റ് ഉത്തരം',
+  },
+  'entity.media': {
+    en: 'Photo or video',
+    ar: 'صورة أو فيديو',
+    bn: 'ছবি বা ভিডিও',
+    ml: 'ഫോട്ടോ അല്ലെങ്കിൽ വീഡിയോ',
+  },
+  'entity.workNote': { en: 'Work note', ar: 'ملاحظة العمل', bn: 'কাজের নোট', ml: 'ജോലിക്കുറിപ്പ്' },
+  'entity.statusChange': { en: 'Status change', ar: 'تغيير الحالة', bn: 'অবস্থা পরিবর্তন', ml: 'നിലമാറ്റം' },
+  'entity.finding': { en: 'Finding', ar: 'ملاحظة فنية', bn: 'ত্রুটি', ml: 'തകരാർ' },
+  'entity.repair': {
+    en: 'Finding marked fixed',
+    ar: 'إصلاح ملاحظة فنية',
+    bn: 'ত্রুটি মেরামত',
+    ml: 'തകരാർ പരിഹരിച്ചത്',
+  },
+  'entity.serviceState': {
+    en: "Elevator's service state",
+    ar: 'حالة تشغيل المصعد',
+    bn: 'লিফট চালু বা বন্ধ',
+    ml: 'ലിഫ്റ്റിന്റെ പ്രവർത്തനനില',
+  },
+  'entity.hold': { en: 'Cannot continue', ar: 'تعذّرت المتابعة', bn: 'কাজ চালানো যাচ্ছে না', ml: 'തുടരാനാകില്ല' },
+  'entity.milestone': {
+    en: 'Emergency time',
+    ar: 'توقيت في حالة طارئة',
+    bn: 'জরুরি কাজের সময়',
+    ml: 'അടിയന്തര ജോലിയിലെ സമയം',
+  },
+  'entity.part': { en: 'Part used', ar: 'قطعة غيار مستخدمة', bn: 'ব্যবহৃত যন্ত্রাংশ', ml: 'ഉപയോഗിച്ച പാർട്ട്' },
+  'entity.signature': { en: 'Signature', ar: 'توقيع', bn: 'স্বাক্ষর', ml: 'ഒപ്പ്' },
+} as const satisfies Messages;

@@ -1,0 +1,128 @@
+import type { Messages } from '../message';
+
+/** A supervisor's team and its devices. */
+export const team = {
+  'team.today': { en: 'Today', ar: 'اليوم', bn: 'আজ', ml: 'ഇന്ന്' },
+  'team.members': { en: 'Technicians', ar: 'الفنيون', bn: 'টেকনিশিয়ান', ml: 'ടെക്നീഷ്യന്മാർ' },
+  'team.progress': {
+    en: '{{done}} of {{total}} done today',
+    ar: 'أُنجز اليوم {{done}} من {{total}}',
+    bn: 'আজ {{total}}টির মধ্যে {{done}}টি হয়েছে',
+    ml: 'ഇന്ന് {{total}}-ൽ {{done}} കഴിഞ്ഞു',
+  },
+  'team.noWork': {
+    en: 'Nothing due today',
+    ar: 'لا مهام مستحقة اليوم',
+    bn: 'আজ কোনো কাজ নেই',
+    ml: 'ഇന്ന് ജോലികളില്ല',
+  },
+  'team.unacknowledged': {
+    en: 'Unacknowledged emergencies',
+    ar: 'طوارئ لم يُؤكَّد استلامها',
+    bn: 'গ্রহণ না করা জরুরি কাজ',
+    ml: 'ഏറ്റെടുക്കാത്ത അടിയന്തര ജോലികൾ',
+  },
+  'team.held': { en: 'Cannot continue', ar: 'تعذّرت متابعتها', bn: 'আটকে থাকা কাজ', ml: 'തുടരാനാകാത്തവ' },
+  'team.silent': {
+    en: 'Phones that have not synced',
+    ar: 'هواتف لم تتزامن',
+    bn: 'সিঙ্ক না হওয়া ফোন',
+    ml: 'സിങ്കാകാത്ത ഫോണുകൾ',
+  },
+  'team.phonesUnknown': {
+    en: "The team's phones cannot be checked just now",
+    ar: 'لا يمكن التحقق من هواتف الفريق الآن',
+    bn: 'দলের ফোনগুলো এখন যাচাই করা যাচ্ছে না',
+    ml: 'ടീമിന്റെ ഫോണുകൾ ഇപ്പോൾ പരിശോധിക്കാനാവില്ല',
+  },
+  'team.calm': {
+    en: 'Nobody needs your help right now',
+    ar: 'لا أحد يحتاج إلى مساعدتك الآن',
+    bn: 'এখন কারও আপনার সাহায্য লাগছে না',
+    ml: 'ഇപ്പോൾ ആർക്കും സഹായം വേണ്ട',
+  },
+  'team.search': {
+    en: 'Technician or client',
+    ar: 'الفني أو العميل',
+    bn: 'টেকনিশিয়ান বা গ্রাহক',
+    ml: 'പേര് തിരയുക',
+  },
+  'team.none': {
+    en: 'Your team has no tasks',
+    ar: 'لا مهام لدى فريقك',
+    bn: 'আপনার দলের কোনো কাজ নেই',
+    ml: 'ടീമിന് ജോലികളൊന്നുമില്ല',
+  },
+  'devices.title': { en: 'Devices', ar: 'الأجهزة', bn: 'ডিভাইস', ml: 'ഉപകരണങ്ങൾ' },
+  'devices.search': {
+    en: 'Name or employee ID',
+    ar: 'الاسم أو الرقم الوظيفي',
+    bn: 'নাম বা কর্মী আইডি',
+    ml: 'പേര്, ഐഡി',
+  },
+  'devices.none': {
+    en: 'No devices are bound',
+    ar: 'لا أجهزة مرتبطة',
+    bn: 'কোনো ডিভাইস যুক্ত নেই',
+    ml: 'ഉപകരണങ്ങളൊന്നുമില്ല',
+  },
+  'devices.noneDetail': {
+    en: 'A device appears here when someone in your team signs in on it.',
+    ar: 'يظهر الجهاز هنا عندما يسجّل أحد أفراد فريقك الدخول منه.',
+    bn: 'দলের কেউ সাইন ইন করলে তাঁর ডিভাইস এখানে দেখা যাবে।',
+    ml: 'ടീമിലെ ആരെങ്കിലും സൈൻ ഇൻ ചെയ്താൽ ആ ഉപകരണം ഇവിടെ വരും.',
+  },
+  'devices.bound': { en: 'Bound', ar: 'مرتبط', bn: 'যুক্ত', ml: 'ബന്ധിപ്പിച്ചു' },
+  'devices.blocked': { en: 'Blocked', ar: 'محظور', bn: 'ব্লক করা', ml: 'ബ്ലോക്ക് ചെയ്തു' },
+  'devices.lastSeen': {
+    en: 'Last seen {{time}}',
+    ar: 'آخر ظهور: {{time}}',
+    bn: 'শেষ দেখা: {{time}}',
+    ml: 'അവസാനം കണ്ടത്: {{time}}',
+  },
+  'devices.unsent': {
+    en: { one: '{{count}} unsent item', other: '{{count}} unsent items' },
+    ar: {
+      zero: 'لا عناصر غير مرسلة',
+      one: 'عنصر واحد لم يُرسل',
+      two: 'عنصران لم يُرسلا',
+      few: '{{count}} عناصر لم تُرسل',
+      many: '{{count}} عنصرًا لم يُرسل',
+      other: '{{count}} عنصر لم يُرسل',
+    },
+    bn: { one: '{{count}}টি পাঠানো বাকি', other: '{{count}}টি পাঠানো বাকি' },
+    ml: { one: '{{count}} എണ്ണം അയച്ചിട്ടില്ല', other: '{{count}} എണ്ണം അയച്ചിട്ടില്ല' },
+  },
+  'devices.unsentWarning': {
+    en: 'Its last report: {{unsent}}. That work arrives only if the same person signs in on it again.',
+    ar: 'آخر ما أبلغ به: {{unsent}}. لن يصل هذا العمل إلا إذا سجّل الشخص نفسه الدخول منه مجددًا.',
+    bn: 'শেষ খবর: {{unsent}}। একই ব্যক্তি ওই ডিভাইসে আবার সাইন ইন করলে তবেই সেই কাজ পৌঁছাবে।',
+    ml: 'അവസാന വിവരം: {{unsent}}. അതേ വ്യക്തി അതിൽ വീണ്ടും സൈൻ ഇൻ ചെയ്താലേ അവ എത്തൂ.',
+  },
+  'devices.block': { en: 'Block', ar: 'حظر', bn: 'ব্লক করুন', ml: 'ബ്ലോക്ക്' },
+  'devices.block.question': {
+    en: 'Block the device of {{name}}?',
+    ar: 'هل تحظر جهاز {{name}}؟',
+    bn: 'ডিভাইস ব্লক করবেন ({{name}})?',
+    ml: 'ഉപകരണം ബ്ലോക്ക് ചെയ്യണോ ({{name}})?',
+  },
+  'devices.block.effect': {
+    en: 'It is signed out at its next sync, and nobody can sign in on it. The employee cannot use another device until you unbind this one.',
+    ar: 'يُسجَّل خروجه عند المزامنة التالية، ولا يمكن لأحد الدخول منه. ولن يستطيع الموظف استخدام جهاز آخر حتى تفك ارتباطه.',
+    bn: 'পরের সিঙ্কেই এটি সাইন আউট হবে, এতে কেউ সাইন ইন করতে পারবে না। এটি বিচ্ছিন্ন না করা পর্যন্ত কর্মী অন্য ডিভাইসও ব্যবহার করতে পারবেন না।',
+    ml: 'അടുത്ത സിങ്കിൽ സൈൻ ഔട്ട് ആകും, ആർക്കും അതിൽ സൈൻ ഇൻ ചെയ്യാനാവില്ല. ഇത് വേർപെടുത്തുംവരെ മറ്റൊരു ഉപകരണവും ഉപയോഗിക്കാനാവില്ല.',
+  },
+  'devices.unbind': { en: 'Unbind', ar: 'فك الارتباط', bn: 'বিচ্ছিন্ন করুন', ml: 'വേർപെടുത്തുക' },
+  'devices.unbind.question': {
+    en: 'Unbind the device of {{name}}?',
+    ar: 'هل تفك ارتباط جهاز {{name}}؟',
+    bn: 'ডিভাইস বিচ্ছিন্ন করবেন ({{name}})?',
+    ml: 'ഉപകരണം വേർപെടുത്തണോ ({{name}})?',
+  },
+  'devices.unbind.effect': {
+    en: 'It is signed out and any block is lifted. The next device that the employee signs in on becomes theirs.',
+    ar: 'يُسجَّل خروجه ويُرفع عنه أي حظر، ويرتبط الموظف بأول جهاز يسجّل الدخول منه.',
+    bn: 'এটি সাইন আউট হবে এবং ব্লক থাকলে উঠে যাবে। কর্মী এরপর যে ডিভাইসে সাইন ইন করবেন সেটিই যুক্ত হবে।',
+    ml: 'ഇത് സൈൻ ഔട്ട് ആകും, ബ്ലോക്ക് ഉണ്ടെങ്കിൽ നീങ്ങും. അടുത്തതായി സൈൻ ഇൻ ചെയ്യുന്ന ഉപകരണം ബന്ധിപ്പിക്കും.',
+  },
+} as const satisfies Messages;
