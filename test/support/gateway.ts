@@ -8,6 +8,7 @@ import {
   type GatewayParts,
 } from '@emt/gateway';
 import { sql } from 'kysely';
+import { createWhatsAppStandIn } from '../../dev/whatsapp';
 import { connect } from './api';
 import { createEnvironment, type Environment } from './environment';
 
@@ -24,12 +25,16 @@ export async function startGateway({ variables, environment: shared, ...parts }:
   await migrate(settings.DATABASE_URL);
   const database = openDatabase(settings.DATABASE_URL, 5);
   const clock = parts.clock ?? { nowMs: Date.now };
-  const gateway = await createGateway({ settings, database, log: createLog('error'), ...parts, clock });
+  const whatsapp = createWhatsAppStandIn(clock);
+  const log = createLog('error');
+  const gateway = await createGateway({ settings, database, whatsapp, log, ...parts, clock });
   const url = await gateway.app.listen({ host: settings.HOST, port: settings.PORT });
   return {
     ...gateway,
     ...connect(url, clock),
     environment,
+    /** The stand-in that this gateway sends to, unless it was handed another. */
+    whatsapp,
     /** Rows, with their columns in camelCase. */
     query: async (text: string) =>
       (await database.run((db) => sql.raw<Record<string, unknown>>(text).execute(db))).rows,

@@ -5,9 +5,12 @@ import type { FastifyBaseLogger } from 'fastify';
 import { requireSession, requireSupervisor } from './accounts/require-session';
 import { accountRoutes, signInRoute } from './accounts/routes';
 import { createTokens } from './accounts/tokens';
+import type { WhatsApp } from './alerts/whatsapp';
 import type { Clock, Context } from './context';
 import type { Database } from './db/database';
 import { deviceRoutes } from './devices/routes';
+import { requireErpKey } from './erp/require-key';
+import { erpRoutes } from './erp/routes';
 import { createApp, type App } from './http/app';
 import { serveBrowserApp } from './http/browser-app';
 import { addGuards } from './http/guards';
@@ -27,6 +30,7 @@ export interface GatewayParts {
   /** Already migrated. Whoever opened it closes it, after the gateway. */
   database: Database;
   clock: Clock;
+  whatsapp: WhatsApp;
   log: FastifyBaseLogger;
   /** The folder of the built browser app, if it is to be served. */
   browserApp?: string;
@@ -80,6 +84,12 @@ export async function createGateway({
       deviceRoutes(supervisors, context);
       ready();
     });
+  });
+
+  await app.register((erp: App, _options, ready) => {
+    requireErpKey(erp, context);
+    erpRoutes(erp, context);
+    ready();
   });
 
   app.addHook('onClose', tidyHourly(context));

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import type { FastifyBaseLogger } from 'fastify';
 import { AggregatorRegistry, collectDefaultMetrics } from 'prom-client';
+import { createCloudApi } from '../alerts/cloud-api';
 import { openDatabase } from '../db/database';
 import { createGateway } from '../gateway';
 import type { Settings } from '../settings';
@@ -20,6 +21,7 @@ export async function serve(settings: Settings, log: FastifyBaseLogger): Promise
     database,
     log,
     clock: { nowMs: Date.now },
+    whatsapp: createCloudApi(settings),
     browserApp: existsSync(browserApp) ? browserApp : undefined,
   });
 

@@ -8,6 +8,7 @@ import { approvals } from './approvals';
 import { review } from './review';
 import { team } from './team';
 import { vocabulary } from './vocabulary';
+import { whatsapp } from './whatsapp';
 
 /** Every text of the product. The Arabic, Bengali and Malayalam are model-written. */
 export const catalogue = {
@@ -21,4 +22,5 @@ export const catalogue = {
   ...account,
   ...failures,
   ...common,
+  ...whatsapp,
 };
