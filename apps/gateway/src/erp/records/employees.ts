@@ -1,0 +1,108 @@
+import { employeeCodeSchema, newPasswordSchema, roles, searchKey } from '@emt/domain';
+import { sql } from 'kysely';
+import * as z from 'zod';
+import { hashPassword } from '../../accounts/passwords';
+import { revokeSessions } from '../../accounts/sessions';
+import type { Context } from '../../context';
+import type { Db } from '../../db/connection';
+import { insertRows, rowsOf, writeTogether } from '../../db/statements';
+import type { Settings } from '../../settings';
+import { renewTasks } from '../../tasks/files';
+import type { Batch } from './batch';
+import * as field from './fields';
+import { byId, differs, idsOf, type Kind } from './kind';
+import { refuseCycles, refuseUnknownSupervisors } from './supervisors';
+import { refuseSharedCodes } from './unique-codes';
+
+const schemaFor = (settings: Settings) =>
+  z.object({
+    id: field.id,
+    employeeCode: field.textual(employeeCodeSchema).describe('What the person types to sign in.'),
+    name: field.name,
+    role: field.oneOf(roles),
+    supervisorId: field.orNull(field.reference),
+    active: field.flag,
+    whatsappNumber: field.orNull(field.phoneNumber(settings.COMPANY_COUNTRY)),
+    language: field.optional(field.language).describe("Taken on first insert only. Default: the company's."),
+    password: field.optional(field.textual(newPasswordSchema)).describe('Taken on first insert only.'),
+  });
+type Sent = z.infer<ReturnType<typeof schemaFor>>;
+type Stored = Map<string, Omit<Sent, 'language' | 'password'>>;
+
+/** Node hashes on four threads. The other two stay free for sign-ins and files. */
+const hashingLanes = 2;
+
+/** Refuses what must be refused, and gives the people concerned as they stand: those named, and all above them. */
+async function judge(db: Db, batch: Batch<Sent>): Promise<Stored> {
+  const { records } = batch;
+  const { rows } = await sql<Sent>`
+    with recursive concerned as (
+      select * from employees
+      where id = any(${records.flatMap(({ id, supervisorId }) => [id, supervisorId])})
+        or employee_code = any(${records.map(({ employeeCode }) => employeeCode)})
+      union
+      select boss.* from employees boss join concerned on boss.id = concerned.supervisor_id)
+    select id, employee_code, name, role, supervisor_id, active, whatsapp_number from concerned`.execute(db);
+  const stored = byId(rows);
+  // Each refusal leaves a person as they were, which another record may have counted on.
+  for (let unsettled = true; unsettled;) {
+    unsettled =
+      refuseUnknownSupervisors(batch, stored) ||
+      refuseCycles(batch, stored) ||
+      refuseSharedCodes(batch, stored, 'employeeCode');
+  }
+  return stored;
+}
+
+async function hashPasswords(newcomers: readonly Sent[]): Promise<Map<string, string>> {
+  const hashes = new Map<string, string>();
+  const waiting = newcomers.values();
+  async function lane(): Promise<void> {
+    for (const { id, password } of waiting) if (password) hashes.set(id, await hashPassword(password));
+  }
+  await Promise.all(Array.from({ length: hashingLanes }, lane));
+  return hashes;
+}
+
+async function update(db: Db, records: readonly Sent[], stored: Stored, now: Date): Promise<void> {
+  const changed = records
+    .map(({ language, password, ...owned }) => owned)
+    .filter((record) => stored.has(record.id) && differs(record, stored.get(record.id)));
+  if (changed.length === 0) return;
+  const rows = changed.map((record) => ({ ...record, searchKey: searchKey(record.name) }));
+  await sql`
+    update employees set employee_code = next.employee_code, name = next.name, role = next.role,
+      supervisor_id = next.supervisor_id, active = next.active, whatsapp_number = next.whatsapp_number,
+      search_key = next.search_key
+    from ${rowsOf('employees', rows)} next where employees.id = next.id`.execute(db);
+  await revokeSessions(db, idsOf(changed.filter(({ active }) => !active)));
+
+  const renamed = idsOf(changed.filter(({ id, name }) => name !== stored.get(id)?.name));
+  if (renamed.length === 0) return;
+  const mentioned = sql<boolean>`completed_at is null and (
+    assignee_id = any(${renamed}) or former_assignee_ids && ${renamed}
+    or exists (select from status_changes where task_id = tasks.id and by = any(${renamed})))`;
+  await renewTasks(db, mentioned, now);
+}
+
+export const employeeKind = ({ settings, clock }: Pick<Context, 'settings' | 'clock'>): Kind<Sent> => ({
+  schema: schemaFor(settings),
+
+  async save(batch, database) {
+    const newTo = (stored: Stored): Sent[] => batch.records.filter(({ id }) => !stored.has(id));
+    // Hashing is slow, so a first look finds who needs it, and it is done while nothing is held.
+    const hashes = await hashPasswords(newTo(await database.run((db) => judge(db, batch))));
+
+    await database.transaction(async (db) => {
+      const stored = await judge(db, batch);
+      const newcomers = newTo(stored).map(({ password, ...record }) => ({
+        ...record,
+        language: record.language ?? settings.COMPANY_LANGUAGE,
+        passwordHash: hashes.get(record.id) ?? null,
+        searchKey: searchKey(record.name),
+      }));
+      await writeTogether(db, insertRows('employees', newcomers));
+      await update(db, batch.records, stored, new Date(clock.nowMs()));
+    });
+  },
+});
