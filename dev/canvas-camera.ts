@@ -22,7 +22,9 @@ export function createCanvasCamera(): CanvasCamera {
       const stream = canvas.captureStream();
       // A canvas gives a frame only when it is drawn on.
       const timer = setInterval(() => {
-        if (stream.active) context?.drawImage(shown, 0, 0, canvas.width, canvas.height);
+        // The picture sways as a hand does, so no two photos are the same file, which the gateway would flag.
+        const [x, y] = [Math.sin(Date.now() / 700) * 4 - 4, Math.sin(Date.now() / 1130) * 3 - 3];
+        if (stream.active) context?.drawImage(shown, x, y, canvas.width + 8, canvas.height + 6);
         else clearInterval(timer);
       }, 100);
       return stream;

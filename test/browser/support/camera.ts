@@ -3,6 +3,7 @@ import type { BrowserContext, Page } from '@playwright/test';
 import { createCanvasCamera, type CanvasCamera } from '../../../dev/canvas-camera';
 import { drawLabel } from '../../../dev/pictures/label';
 import { drawScene, type Scene } from '../../../dev/pictures/scenes';
+import { dataUrlOf } from '../../../dev/pictures/svg';
 
 declare const testCamera: CanvasCamera;
 
@@ -19,8 +20,7 @@ export const installCamera = (context: BrowserContext) =>
 
 /** What is in front of a page's camera. It sees black at first, and again after a reload. */
 export function cameraOf(page: Page) {
-  const show = (svg: string) =>
-    page.evaluate((url) => testCamera.show(url), `data:image/svg+xml,${encodeURIComponent(svg)}`);
+  const show = (svg: string) => page.evaluate((url) => testCamera.show(url), dataUrlOf(svg));
   return {
     showCode: (code: string) => show(drawLabel(code)),
     showScene: (phase: WorkPhase = 'before', scene: Scene = 'machine') => show(drawScene(scene, phase)),

@@ -2,11 +2,11 @@ import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
+import { startTiles } from '../../../dev/tiles';
 import { createTeam, type Team } from '../../support/company';
 import { startGateway, type TestGateway } from '../../support/gateway';
 import { openDevice, type DeviceOptions } from './device';
 import { phoneOn, type Phone } from './phone';
-import { startTiles } from './tiles';
 
 const browserApp = resolve(
   process.env.BROWSER_APP_DIR ?? fileURLToPath(new URL('../../../apps/mobile/dist', import.meta.url)),

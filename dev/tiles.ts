@@ -1,0 +1,13 @@
+import { createServer } from 'node:http';
+import { listen, type Listening } from './listen';
+import { drawTile } from './pictures/tile';
+
+/** Stands in for a tile service. Its address is the template that MAP_TILE_URL takes. */
+export async function startTiles(): Promise<Listening> {
+  const server = createServer(({ url = '' }, response) => {
+    const [x = 0, y = 0] = url.split('/').slice(-2).map(Number);
+    response.writeHead(200, { 'content-type': 'image/svg+xml' }).end(drawTile(x, y));
+  });
+  const { url, stop } = await listen(server);
+  return { url: `${url}/{z}/{x}/{y}`, stop };
+}
