@@ -23,7 +23,7 @@ export function FormField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const text = String(value ?? '');
+  const text = (value as string | undefined) ?? '';
 
   function verdict(): string | null | undefined {
     if (!fieldState.error) return error;

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 /** The time, renewed at an interval and on coming back to the foreground, since timers sleep with the app. */

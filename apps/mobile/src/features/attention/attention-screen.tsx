@@ -1,10 +1,11 @@
-import type { RefusedEntry } from '@emt/client';
 import type { Entry } from '@emt/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactNode } from 'react';
 import { Banner, Button, EmptyState, Inline, List, Row, Screen, Stack, Text } from '../../design';
 import { describeFailure, useClient, useCommand, useLanguage, useLive, type Wording } from '../../hooks';
 import { useOpenTask } from '../../navigation/open-task';
+import { idOf } from '../tasks/task-files';
+import { useProblems, type Problem } from './problems';
 
 /** What the person entered, so that they need not remember it to enter it again. */
 function contentOf({ payload }: Entry, { t, format }: Wording): string {
@@ -19,51 +20,49 @@ function contentOf({ payload }: Entry, { t, format }: Wording): string {
   return 'name' in payload ? payload.name : '';
 }
 
-function RefusedRow({ entry, failure, clientName }: RefusedEntry): ReactNode {
+function ProblemRow({ id, taskId, clientName, at, reason, entry }: Problem): ReactNode {
   const client = useClient();
   const wording = useLanguage();
   const { t, format } = wording;
   const openTask = useOpenTask();
   const { run } = useCommand();
-  const { taskId } = entry.payload;
   const onPhone = useLive(client.task(taskId)) !== undefined;
-  const record = t(`entity.${entry.entity}`);
-  const content = contentOf(entry, wording);
+  const record = t(`entity.${entry?.entity ?? 'media'}`);
+  const content = entry && contentOf(entry, wording);
 
   return (
     <Row
       title={clientName || record}
-      detail={`${entry.op === 'delete' ? t('attention.removal', { record }) : record} · ${format.dateTime(entry.createdAt)}`}
+      detail={`${entry?.op === 'delete' ? t('attention.removal', { record }) : record} · ${format.dateTime(at)}`}
     >
       <Stack>
-        <Text selectable>{content}</Text>
-        <Banner tone="caution" {...describeFailure(t, failure.reason)} />
+        {content ? <Text selectable>{content}</Text> : null}
+        <Banner tone="caution" {...describeFailure(t, reason)} />
         <Inline wrap>
           {onPhone && <Button grow label={t('attention.open')} onPress={() => openTask(taskId)} />}
-          <Button
-            grow
-            label={t('common.dismiss')}
-            onPress={() => run(() => client.dismissRefused(entry.id))}
-          />
+          {entry ? (
+            <Button grow label={t('common.dismiss')} onPress={() => run(() => client.dismissRefused(id))} />
+          ) : (
+            <Button grow label={t('common.retry')} onPress={() => run(() => client.retryUpload(id))} />
+          )}
         </Inline>
       </Stack>
     </Row>
   );
 }
 
-const keyOf = ({ entry }: RefusedEntry): string => entry.id;
-const renderItem = (refused: RefusedEntry): ReactNode => <RefusedRow {...refused} />;
+const renderItem = (problem: Problem): ReactNode => <ProblemRow {...problem} />;
 
-/** The entries that the gateway refused, each with its reason and the way forward. */
+/** Whatever did not reach the office, each with its reason and the way forward. */
 export function AttentionScreen(): ReactNode {
   const { t } = useLanguage();
-  const items = useLive(useClient().refused);
-  const sections = useMemo(() => [{ key: 'refused', title: t('attention.refused'), items }], [items, t]);
+  const items = useProblems();
+  const sections = useMemo(() => [{ key: 'problems', title: t('attention.refused'), items }], [items, t]);
   return (
     <Screen title={t('attention.title')} scroll={false}>
       <List
         sections={sections}
-        keyOf={keyOf}
+        keyOf={idOf}
         renderItem={renderItem}
         empty={
           <EmptyState

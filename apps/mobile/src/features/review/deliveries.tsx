@@ -78,7 +78,7 @@ export function Deliveries({ file }: { file: TaskFile }): ReactNode {
         <Banner tone="quiet" title={describeFailure(t, error.reason).title} />
       ) : (
         <Rows>
-          {data?.map((delivery) => (
+          {data.map((delivery) => (
             <DeliveryRow key={delivery.id} file={file} delivery={delivery} onResent={() => refetch()} />
           ))}
         </Rows>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Strip } from '../../design';
 import { useAccount, useClient, useLanguage, useLive } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
+import { useProblems } from '../attention/problems';
 
 /** Whatever keeps work from reaching the office: no network, an expired session, refused entries. */
 export function SyncStrips(): ReactNode {
@@ -12,7 +13,7 @@ export function SyncStrips(): ReactNode {
   const navigation = useAppNavigation();
   const expired = useAccount().state === 'expired';
   const offline = useLive(client.sync).state === 'offline';
-  const count = useLive(client.refused).length;
+  const count = useProblems().length;
   return (
     <>
       {expired && (
