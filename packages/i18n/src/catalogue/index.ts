@@ -7,6 +7,12 @@ import { sync } from './sync';
 import { approvals } from './approvals';
 import { review } from './review';
 import { team } from './team';
+import { media } from './media';
+import { preview } from './preview';
+import { trade } from './trade';
+import { pdf } from './pdf';
+import { pdfLogbook } from './pdf-logbook';
+import { pdfReport } from './pdf-report';
 import { vocabulary } from './vocabulary';
 import { whatsapp } from './whatsapp';
 
@@ -21,6 +27,12 @@ export const catalogue = {
   ...agenda,
   ...account,
   ...failures,
+  ...pdf,
+  ...pdfReport,
+  ...pdfLogbook,
   ...common,
+  ...trade,
+  ...preview,
+  ...media,
   ...whatsapp,
 };

@@ -1,0 +1,98 @@
+import { labelIn, type Report, type ReportElevator, type ReportLine, type ReportMedia } from '@emt/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { Fragment, memo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge, Icon, Inline, Row, Rows, Section, space, Stack, Text, Touchable } from '../../design';
+import { useLanguage } from '../../hooks';
+import { answerText, headingOf } from '../checklist/wording';
+import { ElevatorBadges } from '../elevator/elevator-badges';
+import { FindingFacts, severityLooks } from '../findings/finding-facts';
+import { useGradually } from '../visit/gradually';
+
+const Line = memo(function Line({ item, value, healthy }: ReportLine): ReactNode {
+  const wording = useLanguage();
+  const answer = value === null ? wording.t('preview.unanswered') : answerText(item, value, wording);
+  return (
+    <Inline wrap style={styles.line}>
+      <Text style={styles.question}>{labelIn(item.label, wording.language)}</Text>
+      {healthy ? (
+        <Text strong={value !== null} color={value === null ? 'quiet' : 'ink'}>
+          {answer}
+        </Text>
+      ) : (
+        <Badge {...severityLooks.repair} label={answer} />
+      )}
+    </Inline>
+  );
+});
+
+function Lines({ lines }: { lines: readonly ReportLine[] }): ReactNode {
+  const { language } = useLanguage();
+  const drawn = useGradually(lines.length, 8);
+  return (
+    <Stack gap="md" style={styles.lines}>
+      {lines.slice(0, drawn).map((line, index) => {
+        const heading = headingOf(line.item, lines[index - 1]?.item, language);
+        return (
+          <Fragment key={line.item.key}>
+            {heading !== null && (
+              <Text variant="caption" strong color="brand">
+                {heading}
+              </Text>
+            )}
+            <Line {...line} />
+          </Fragment>
+        );
+      })}
+    </Stack>
+  );
+}
+
+interface ElevatorPlateProps {
+  elevator: ReportElevator;
+  media: readonly ReportMedia[];
+}
+
+const ElevatorPlate = memo(function ElevatorPlate({ elevator, media }: ElevatorPlateProps): ReactNode {
+  const { t } = useLanguage();
+  const [open, setOpen] = useState(false);
+  const { label, checklist, scan, findings, outOfService } = elevator;
+  const done = checklist.filter((line) => line.value !== null).length;
+  return (
+    <Rows>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
+        <Row
+          title={label}
+          detail={t('preview.answered', { done, total: checklist.length })}
+          end={<Icon icon={open ? ChevronUp : ChevronDown} color="quiet" size={20} />}
+        >
+          <ElevatorBadges verified={scan !== null} outOfService={outOfService} />
+        </Row>
+      </Touchable>
+      {open && <Lines lines={checklist} />}
+      {findings.map((finding) => (
+        <FindingFacts key={finding.id} finding={finding} fixed={finding.fixedAt !== null} media={media} />
+      ))}
+    </Rows>
+  );
+});
+
+/** Each elevator with its findings. Its answers unfold on a tap, so a tower's thousand are never drawn at once. */
+export function ReportElevators({ report }: { report: Report }): ReactNode {
+  const { t } = useLanguage();
+  const drawn = useGradually(report.elevators.length, 3);
+  return (
+    <Section title={t('preview.elevators')}>
+      {report.elevators.slice(0, drawn).map((elevator) => (
+        <ElevatorPlate key={`${report.taskId} ${elevator.id}`} elevator={elevator} media={report.media} />
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { padding: space.gutter },
+  line: { alignItems: 'flex-start', rowGap: 0 },
+  question: { flexGrow: 1, flexBasis: '55%' },
+});

@@ -1,0 +1,12 @@
+import { startTransition, useEffect, useState } from 'react';
+
+/** How many of a long run of rows to draw. It grows by `step` each frame, so that no frame is held up. */
+export function useGradually(total: number, step: number): number {
+  const [count, setCount] = useState(step);
+  useEffect(() => {
+    if (count >= total) return;
+    const frame = requestAnimationFrame(() => startTransition(() => setCount(count + step)));
+    return () => cancelAnimationFrame(frame);
+  }, [count, total, step]);
+  return Math.min(count, total);
+}

@@ -1,0 +1,86 @@
+import type { Messages } from '../message';
+
+/** Taking photos and videos, and following them to the office. */
+export const media = {
+  'media.title': { en: 'Media', ar: 'الوسائط', bn: 'ছবি ও ভিডিও', ml: 'മീഡിയ' },
+  'media.name': {
+    en: '{{kind}}, {{phase}}, {{time}}',
+    ar: '{{kind}}، {{phase}}، {{time}}',
+    bn: '{{kind}}, {{phase}}, {{time}}',
+    ml: '{{kind}}, {{phase}}, {{time}}',
+  },
+  'media.section': {
+    en: '{{phase}} ({{taken}})',
+    ar: '{{phase}} ({{taken}})',
+    bn: '{{phase}} ({{taken}})',
+    ml: '{{phase}} ({{taken}})',
+  },
+  'media.used': {
+    en: '{{taken}} of {{limit}} used',
+    ar: 'استُخدم {{taken}} من {{limit}}',
+    bn: '{{limit}}টির মধ্যে {{taken}}টি তোলা হয়েছে',
+    ml: '{{limit}}-ൽ {{taken}} എടുത്തു',
+  },
+  'media.none.before': {
+    en: 'Show how you found it',
+    ar: 'صوّر الحالة قبل العمل',
+    bn: 'কাজের আগের অবস্থা দেখান',
+    ml: 'ജോലിക്ക് മുമ്പുള്ള അവസ്ഥ കാണിക്കുക',
+  },
+  'media.none.after': {
+    en: 'Show how you left it',
+    ar: 'صوّر الحالة بعد العمل',
+    bn: 'কাজের পরের অবস্থা দেখান',
+    ml: 'ജോലിക്ക് ശേഷമുള്ള അവസ്ഥ കാണിക്കുക',
+  },
+  'media.noneDetail': {
+    en: 'The report needs at least one photo or video here.',
+    ar: 'يحتاج التقرير هنا إلى صورة أو فيديو على الأقل.',
+    bn: 'রিপোর্টের জন্য এখানে অন্তত একটি ছবি বা ভিডিও লাগবে।',
+    ml: 'ഒരു ഫോട്ടോയോ വീഡിയോയോ എങ്കിലും വേണം.',
+  },
+  'media.take.photo': { en: 'Take photo', ar: 'التقاط صورة', bn: 'ছবি তুলুন', ml: 'ഫോട്ടോ എടുക്കുക' },
+  'media.take.video': { en: 'Record video', ar: 'تسجيل فيديو', bn: 'ভিডিও করুন', ml: 'വീഡിയോ എടുക്കുക' },
+  'media.delete.photo': {
+    en: 'Delete this photo?',
+    ar: 'هل تريد حذف هذه الصورة؟',
+    bn: 'এই ছবিটি মুছবেন?',
+    ml: 'ഈ ഫോട്ടോ നീക്കണോ?',
+  },
+  'media.delete.video': {
+    en: 'Delete this video?',
+    ar: 'هل تريد حذف هذا الفيديو؟',
+    bn: 'এই ভিডিওটি মুছবেন?',
+    ml: 'ഈ വീഡിയോ നീക്കണോ?',
+  },
+  'media.notReceived': { en: 'Not received yet', ar: 'لم يصل بعد', bn: 'এখনও পৌঁছায়নি', ml: 'ലഭിച്ചിട്ടില്ല' },
+  'media.notShown': { en: 'Could not be loaded', ar: 'تعذّر التحميل', bn: 'লোড করা যায়নি', ml: 'ലോഡ് ആയില്ല' },
+  'media.previous': { en: 'Previous', ar: 'السابق', bn: 'আগেরটি', ml: 'മുമ്പത്തേത്' },
+  'media.next': { en: 'Next', ar: 'التالي', bn: 'পরেরটি', ml: 'അടുത്തത്' },
+  'upload.queued': { en: 'Queued', ar: 'في الانتظار', bn: 'অপেক্ষায়', ml: 'ക്യൂവിൽ' },
+  'upload.waiting_for_wifi': {
+    en: 'Waiting for Wi-Fi',
+    ar: 'بانتظار واي فاي',
+    bn: 'ওয়াই-ফাইয়ের অপেক്ষায়',
+    ml: 'വൈഫൈ വേണം',
+  },
+  'upload.uploading': { en: 'Uploading', ar: 'جارٍ الرفع', bn: 'আপলোড হচ্ছে', ml: 'പോകുന്നു' },
+  'upload.done': { en: 'Uploaded', ar: 'تم الرفع', bn: 'আপলোড হয়েছে', ml: 'അയച്ചു' },
+  'upload.failed': { en: 'Failed', ar: 'فشل الرفع', bn: 'ব্যর্থ হয়েছে', ml: 'പോയില്ല' },
+  'upload.retry': { en: 'Retry', ar: 'إعادة الرفع', bn: 'আবার পাঠান', ml: 'വീണ്ടും' },
+  'camera.shutter': { en: 'Shutter', ar: 'زر الالتقاط', bn: 'শাটার', ml: 'ഷട്ടർ' },
+  'camera.record': { en: 'Start recording', ar: 'بدء التسجيل', bn: 'রেকর্ড শুরু করুন', ml: 'റെക്കോർഡ് ചെയ്യുക' },
+  'camera.stop': { en: 'Stop recording', ar: 'إيقاف التسجيل', bn: 'রেকর্ড থামান', ml: 'നിർത്തുക' },
+  'camera.failed': {
+    en: 'The camera did not work',
+    ar: 'لم تعمل الكاميرا',
+    bn: 'ক্যামেরা কাজ করেনি',
+    ml: 'ക്യാമറ പ്രവർത്തിച്ചില്ല',
+  },
+  'camera.failedDetail': {
+    en: 'Close any other app that uses it, and try again.',
+    ar: 'أغلق أي تطبيق آخر يستخدمها ثم أعد المحاولة.',
+    bn: 'ক্যামেরা ব্যবহার করছে এমন অন্য অ্যাপ বন্ধ করে আবার চেষ্টা করুন।',
+    ml: 'ക്യാമറ ഉപയോഗിക്കുന്ന മറ്റ് ആപ്പുകൾ അടച്ച് വീണ്ടും ശ്രമിക്കുക.',
+  },
+} as const satisfies Messages;
