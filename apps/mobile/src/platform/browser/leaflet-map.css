@@ -5,7 +5,7 @@
   isolation: isolate;
 }
 
-.site-map .leaflet-container {
+.site-map > div {
   height: 100%;
   background: none;
 }
