@@ -1,9 +1,11 @@
 import { devicesReplySchema, refuse, type Employee } from '@emt/domain';
+import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/connection';
 import { ok, okReply, type App } from '../http/app';
 import { uuidParams } from '../http/params';
 import { peopleOf } from '../tasks/scope';
+import { listDevices } from './list';
 
 const deviceInScope = (db: Db, supervisor: Employee, id: string) =>
   db
@@ -23,24 +25,8 @@ export function deviceRoutes(app: App, { clock }: Pick<Context, 'clock'>): void 
       },
     },
     async ({ database, caller }) => {
-      const rows = await database.run((db) =>
-        db
-          .selectFrom('devices')
-          .innerJoin('employees', 'employees.id', 'devices.employeeId')
-          .select(['devices.id', 'employeeId', 'name as employeeName', 'employeeCode', 'model', 'status'])
-          .select(['boundAt', 'lastSeenAt', 'unsentCount'])
-          .where('unboundAt', 'is', null)
-          .where('employeeId', 'in', peopleOf(caller.employee))
-          .orderBy('name')
-          .execute(),
-      );
-      return {
-        devices: rows.map((row) => ({
-          ...row,
-          boundAt: row.boundAt.toISOString(),
-          lastSeenAt: row.lastSeenAt.toISOString(),
-        })),
-      };
+      const inScope = sql<boolean>`employee_id in ${peopleOf(caller.employee)}`;
+      return { devices: await database.run((db) => listDevices(db, inScope)) };
     },
   );
 
