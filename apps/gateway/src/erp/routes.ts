@@ -5,10 +5,14 @@ import type { App } from '../http/app';
 import { erpIdParams } from '../http/params';
 import { downloadSchema, sendMedia } from '../media/download';
 import { readTaskFile } from '../tasks/files';
+import { erpAccountRoutes } from './accounts';
+import { eventRoutes } from './events/routes';
 import { recordRoutes } from './records/routes';
 
 export function erpRoutes(app: App, context: Context): void {
   recordRoutes(app, context);
+  eventRoutes(app);
+  erpAccountRoutes(app, context);
 
   app.get(
     '/erp/tasks/:id',

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/connection';
 import type { Queries } from '../db/database';
 import { writeTogether } from '../db/statements';
+import { lateFileWrites } from '../erp/events/writes';
 import { renewal } from '../tasks/files';
 import { checkContent, sha256OfFile } from './inspect';
 import { flush, isMissing, storageKey } from './volume';
@@ -72,14 +73,17 @@ async function record(
   if (!current || storageKey(current) !== storageKey(item) || current.sizeBytes !== item.sizeBytes)
     return refuse('not_found');
   if (current.sha256 === null) {
+    const now = new Date(clock.nowMs());
+    const isLate = task.status === 'completed';
     await volume.place(path, item);
     await writeTogether(db, [
       sql`
         update media set upload_state = 'done', remote_key = ${storageKey(item)}, sha256 = ${sha256},
-          file_late = ${task.status === 'completed'},
+          file_late = ${isLate},
           reused = exists (select from media other where other.sha256 = ${sha256} and other.task_id <> media.task_id)
         where id = ${item.id}`,
-      sql`update tasks set ${renewal(new Date(clock.nowMs()))} where id = ${item.taskId}`,
+      sql`update tasks set ${renewal(now)} where id = ${item.taskId}`,
+      ...(isLate ? lateFileWrites({ ...item, sha256 }, now) : []),
     ]);
   } else if (!(await volume.holds(item))) {
     // The volume was restored from an older backup than the database. Only the very same file may fill the gap.

@@ -4,19 +4,23 @@ import type { Context } from '../context';
 import type { Db } from '../db/connection';
 import type { Queries } from '../db/database';
 import { insertRows, writeTogether } from '../db/statements';
+import { eventWrites } from '../erp/events/writes';
 import { seal } from '../reports/seal';
 import { lockAndRead, receive } from './batch';
 import { historyRenewals, pastVisitWrites } from './history-writes';
 import { judge, type Judgement } from './judge';
 import { recordWrites } from './record-writes';
 
-type Needs = Pick<Context, 'clock' | 'company' | 'settings' | 'templates' | 'volume' | 'metrics' | 'log'>;
+type Needs = Pick<
+  Context,
+  'alerts' | 'clock' | 'company' | 'settings' | 'templates' | 'volume' | 'metrics' | 'log'
+>;
 
 /** Phones keep their copies for a week. Outside this time after a restore, nobody can silence an alert by `resent`. */
 const resendWindowMs = 14 * 24 * 60 * 60 * 1000;
 
 async function write(
-  { company }: Needs,
+  { alerts, company }: Needs,
   db: Db,
   { employee, deviceId }: Caller,
   { updates, audit }: Judgement,
@@ -29,11 +33,13 @@ async function write(
     ...recordWrites(updates, now),
     ...pastVisitWrites(updates, company),
     ...insertRows('sealedReports', seals),
+    ...eventWrites(updates, seals, now),
     ...insertRows(
       'outboxEntries',
       audit.map((verdict) => ({ ...verdict, employeeId: employee.id, deviceId, receivedAt: now })),
     ),
   ]);
+  await alerts.queueNews(db, updates, now);
   // Last, because people at one site share this row, and it stays locked until the commit.
   await writeTogether(db, historyRenewals(updates));
 }

@@ -5,16 +5,18 @@ import { explainFault } from './fields';
 
 const resultId = z.string().nullable().describe('As sent, in text. Null if the record had none.');
 
-export const pushReplySchema = z.object({
-  results: z
-    .array(
-      z.union([
-        z.object({ id: resultId, ok: z.literal(true) }),
-        z.object({ id: resultId, ok: z.literal(false), code: errorSchema.shape.code, message: z.string() }),
-      ]),
-    )
-    .describe('One for each record, in the order sent.'),
-});
+export const pushReplySchema = z
+  .object({
+    results: z
+      .array(
+        z.union([
+          z.object({ id: resultId, ok: z.literal(true) }),
+          z.object({ id: resultId, ok: z.literal(false), code: errorSchema.shape.code, message: z.string() }),
+        ]),
+      )
+      .describe('One for each record, in the order sent.'),
+  })
+  .meta({ id: 'PushReply' });
 export type PushReply = z.infer<typeof pushReplySchema>;
 
 export const invalid = (field: string, cause: string): Refusal => refuse('invalid', `${field}: ${cause}`);

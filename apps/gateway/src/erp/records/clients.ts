@@ -15,6 +15,7 @@ export const renewTasksAt = (db: Db, clientIds: readonly string[], now: Date): P
   renewTasks(db, sql`completed_at is null and ${among('clientId', clientIds)}`, now);
 
 export const clientKind = ({ settings, clock }: Pick<Context, 'settings' | 'clock'>): Kind<ClientSite> => ({
+  name: 'Client',
   schema: z
     .object({
       id: field.id,

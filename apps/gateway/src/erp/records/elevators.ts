@@ -54,6 +54,7 @@ async function write(db: Db, elevators: readonly Elevator[], stored: Stored, now
 }
 
 export const elevatorKind = ({ clock }: Pick<Context, 'clock'>): Kind<Elevator> => ({
+  name: 'Elevator',
   schema: z.object({
     id: field.id,
     clientId: field.reference,

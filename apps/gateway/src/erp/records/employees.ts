@@ -86,6 +86,7 @@ async function update(db: Db, records: readonly Sent[], stored: Stored, now: Dat
 }
 
 export const employeeKind = ({ settings, clock }: Pick<Context, 'settings' | 'clock'>): Kind<Sent> => ({
+  name: 'Employee',
   schema: schemaFor(settings),
 
   async save(batch, database) {

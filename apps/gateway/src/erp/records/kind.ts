@@ -5,6 +5,8 @@ import type { Batch } from './batch';
 
 /** One kind of record that the ERP owns. */
 export interface Kind<Sent extends { id: string }> {
+  /** In the reference. */
+  name: string;
   schema: z.ZodType<Sent>;
   /** What identifies a record, if its id alone does not. */
   keyOf?: (record: Sent) => string;

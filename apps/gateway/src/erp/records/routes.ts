@@ -16,8 +16,9 @@ export function recordRoutes(app: App, context: Context): void {
   const inTurn = createTurns();
 
   function route<Sent extends { id: string }>(path: string, summary: string, kind: Kind<Sent>): void {
-    const { schema, keyOf = ({ id }) => id, save } = kind;
-    const body: z.ZodType = z.union([schema, z.array(schema).max(erpLimits.recordsPerPush)]);
+    const { name, schema, keyOf = ({ id }) => id, save } = kind;
+    const record = schema.meta({ id: `Erp${name}` });
+    const body: z.ZodType = z.union([record, z.array(record).max(erpLimits.recordsPerPush)]);
     app.post(
       path,
       {

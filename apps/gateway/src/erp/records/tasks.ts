@@ -80,7 +80,11 @@ async function write(db: Db, edits: readonly TaskEdit[], now: Date): Promise<voi
   ]);
 }
 
+const callsOut = (edit: TaskEdit): boolean =>
+  edit.task.visitType === 'emergency' && (assigns(edit) || edit.before?.visitType !== 'emergency');
+
 export const taskKind = (context: Context): Kind<SentTask> => ({
+  name: 'Task',
   schema,
 
   save: (batch, database) =>
@@ -95,7 +99,7 @@ export const taskKind = (context: Context): Kind<SentTask> => ({
       const accepted = batch.records.flatMap(({ id }) => edits.get(id) ?? []);
       const now = new Date(context.clock.nowMs());
       await write(db, accepted, now);
-      // Emergency messages are queued here, to commit with their tasks: those of `accepted` that `assigns` or whose
-      // `before.visitType` was another.
+      const emergencies = accepted.filter(callsOut).map(({ task }) => task.id);
+      await context.alerts.announceEmergencies(db, emergencies, now);
     }),
 });

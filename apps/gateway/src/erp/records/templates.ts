@@ -43,6 +43,7 @@ const following = (added: readonly ChecklistTemplate[]) => sql<boolean>`
   and not exists (select from visits where task_id = tasks.id and by = tasks.assignee_id)`;
 
 export const templateKind = ({ clock }: Pick<Context, 'clock'>): Kind<ChecklistTemplate> => ({
+  name: 'ChecklistTemplate',
   schema,
   keyOf,
 
