@@ -1,9 +1,11 @@
 import type { Calendar, Company } from '@emt/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Tokens } from './accounts/tokens';
+import type { Alerts } from './alerts/alerts';
 import type { Database } from './db/database';
 import type { Volume } from './media/volume';
 import type { Metrics } from './operations/metrics';
+import type { Reports } from './reports/reports';
 import type { Settings } from './settings';
 import type { Templates } from './tasks/templates';
 
@@ -23,6 +25,8 @@ export interface Context {
   templates: Templates;
   tokens: Tokens;
   volume: Volume;
+  reports: Reports;
+  alerts: Alerts;
   metrics: Metrics;
   log: FastifyBaseLogger;
 }

@@ -5,6 +5,9 @@ import type { FastifyBaseLogger } from 'fastify';
 import { requireSession, requireSupervisor } from './accounts/require-session';
 import { accountRoutes, signInRoute } from './accounts/routes';
 import { createTokens } from './accounts/tokens';
+import { createAlerts } from './alerts/alerts';
+import { deliveryRoutes } from './alerts/routes';
+import { webhookRoutes } from './alerts/webhook';
 import type { WhatsApp } from './alerts/whatsapp';
 import type { Clock, Context } from './context';
 import type { Database } from './db/database';
@@ -20,6 +23,9 @@ import { healthRoutes } from './operations/health';
 import { tidyHourly } from './operations/housekeeping';
 import { createMetrics } from './operations/metrics';
 import { observeRequests } from './operations/observe';
+import { serveReference } from './reference/reference';
+import { createReports } from './reports/reports';
+import { erpPdfRoutes, reportRoute, sitePaperRoutes } from './reports/routes';
 import { companyOf, type Settings } from './settings';
 import { syncRoutes } from './sync/routes';
 import { taskRoutes } from './tasks/routes';
@@ -34,6 +40,8 @@ export interface GatewayParts {
   log: FastifyBaseLogger;
   /** The folder of the built browser app, if it is to be served. */
   browserApp?: string;
+  /** Whether alerts go out by themselves, as they do by default. If not, `context.alerts.sendDue` sends them. */
+  sendsInBackground?: boolean;
 }
 
 export interface Gateway {
@@ -46,10 +54,12 @@ export async function createGateway({
   settings,
   database,
   clock,
+  whatsapp,
   log,
   browserApp,
+  sendsInBackground = true,
 }: GatewayParts): Promise<Gateway> {
-  const context: Context = {
+  const core = {
     settings,
     database,
     clock,
@@ -61,16 +71,25 @@ export async function createGateway({
     volume: await openVolume(settings.MEDIA_DIR),
     metrics: createMetrics(),
   };
+  const reports = createReports(core);
+  const context: Context = { ...core, reports, alerts: createAlerts({ ...core, reports, whatsapp }) };
 
   const app = createApp(settings, database, log);
+  // Closing hooks run last to first, so the press outlives whatever may still be printing.
+  app.addHook('onClose', context.reports.close);
   observeRequests(app, context.metrics);
   await addGuards(app, context);
   await app.register(compress, { encodings: ['br', 'gzip'], requestEncodings: ['gzip'] });
   await app.register(fastifyStatic, { root: settings.MEDIA_DIR, serve: false, cacheControl: false });
   if (browserApp) await serveBrowserApp(app, browserApp);
 
+  await serveReference(app);
   healthRoutes(app);
   signInRoute(app, context);
+  await app.register((meta: App, _options, ready) => {
+    webhookRoutes(meta, context);
+    ready();
+  });
 
   await app.register(async (employees: App) => {
     requireSession(employees, context);
@@ -78,10 +97,13 @@ export async function createGateway({
     syncRoutes(employees, context);
     mediaRoutes(employees, context);
     taskRoutes(employees, context);
+    reportRoute(employees, context);
 
     await employees.register((supervisors: App, _options, ready) => {
       requireSupervisor(supervisors);
       deviceRoutes(supervisors, context);
+      deliveryRoutes(supervisors, context);
+      sitePaperRoutes(supervisors, context);
       ready();
     });
   });
@@ -89,9 +111,12 @@ export async function createGateway({
   await app.register((erp: App, _options, ready) => {
     requireErpKey(erp, context);
     erpRoutes(erp, context);
+    erpPdfRoutes(erp, context);
     ready();
   });
 
+  if (sendsInBackground) app.addHook('onListen', context.alerts.start);
+  app.addHook('onClose', context.alerts.stop);
   app.addHook('onClose', tidyHourly(context));
   return { app, context };
 }

@@ -1,0 +1,24 @@
+import { severities } from '@emt/domain';
+import type { LogbookJob } from '../job';
+import type { LayoutData } from './typesetter';
+import type { Wording } from './wording';
+
+type Finding = LogbookJob['findings'][number];
+
+const urgency = ({ fixedAt, severity }: Finding): number => (fixedAt ? -1 : severities.indexOf(severity));
+
+/** Orders the gravest first and the fixed last. */
+export const byUrgency = (a: Finding, b: Finding): number => urgency(b) - urgency(a);
+
+export function findingData(finding: Finding, { t, format, label, answer }: Wording): LayoutData {
+  return {
+    title: finding.answer ? label(finding.answer.label) : t(`component.${finding.component ?? 'other'}`),
+    value: finding.answer && answer(finding.answer, finding.answer.value),
+    severity: finding.severity,
+    severityWord: t(`severity.${finding.severity}`),
+    note: finding.note,
+    part: finding.partNeeded ? { label: t('pdf.partNeeded'), value: finding.partNeeded } : null,
+    found: t('pdf.foundOn', { date: format.date(finding.at) }),
+    fixed: finding.fixedAt && t('pdf.fixedOn', { date: format.date(finding.fixedAt) }),
+  };
+}
