@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     borderWidth: size.hairline,
     borderRadius: size.corner,
   },
-  shared: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', justifyContent: 'center' },
+  shared: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', justifyContent: 'center' },
   segments: { flexDirection: 'row', borderBottomWidth: size.hairline },
   segment: {
     flexGrow: 1,

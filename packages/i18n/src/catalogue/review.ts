@@ -207,4 +207,11 @@ export const review = {
     ml: 'വാട്സ്ആപ്പ് പിശക് കോഡ് {{code}}',
   },
   'delivery.resend': { en: 'Send again', ar: 'إعادة الإرسال', bn: 'আবার পাঠান', ml: 'വീണ്ടും അയയ്ക്കുക' },
+  'review.site': { en: 'Site', ar: 'الموقع', bn: 'সাইট', ml: 'സൈറ്റ്' },
+  'review.elevator': {
+    en: 'History and logbook',
+    ar: 'الزيارات السابقة وسجل الصيانة',
+    bn: 'ইতিহাস ও লগবই',
+    ml: 'ചരിത്രവും ലോഗ്ബുക്കും',
+  },
 } as const satisfies Messages;

@@ -4,17 +4,14 @@ import { useMemo, type ReactNode } from 'react';
 import { Banner, Button, EmptyState, Inline, List, Row, Screen, Stack, Text } from '../../design';
 import { describeFailure, useClient, useCommand, useLanguage, useLive, type Wording } from '../../hooks';
 import { useOpenTask } from '../../navigation/open-task';
+import { answerText } from '../checklist/wording';
 import { idOf } from '../tasks/task-files';
 import { useProblems, type Problem } from './problems';
 
 /** What the person entered, so that they need not remember it to enter it again. */
-function contentOf({ payload }: Entry, { t, format }: Wording): string {
-  if ('value' in payload) {
-    const { value } = payload;
-    if (typeof value === 'boolean') return t(value ? 'answer.true' : 'answer.false');
-    return typeof value === 'number' ? format.number(value) : value;
-  }
-  if ('to' in payload) return `${t(`status.${payload.to}`)}\n${payload.note}`.trim();
+function contentOf({ payload }: Entry, wording: Wording): string {
+  if ('value' in payload) return answerText({}, payload.value, wording);
+  if ('to' in payload) return `${wording.t(`status.${payload.to}`)}\n${payload.note}`.trim();
   if ('text' in payload) return payload.text;
   if ('note' in payload) return payload.note;
   return 'name' in payload ? payload.name : '';

@@ -2,6 +2,8 @@ import { labelIn, nameOf, templateOf, type Entity, type TaskFile } from '@emt/do
 import type { ReactNode } from 'react';
 import { Row, Rows, Section, Text } from '../../design';
 import { useLanguage, type Wording } from '../../hooks';
+import { answerText } from '../checklist/wording';
+import { Gallery } from '../media/gallery';
 
 interface LateRecord {
   entity: Entity;
@@ -9,7 +11,8 @@ interface LateRecord {
   content: string;
 }
 
-function lateRecordsOf(file: TaskFile, { t, format, language }: Wording): LateRecord[] {
+function lateRecordsOf(file: TaskFile, wording: Wording): LateRecord[] {
+  const { t, format, language } = wording;
   const late = <Kept extends { late: boolean; by: string }>(
     entity: Entity,
     rows: Kept[],
@@ -22,10 +25,19 @@ function lateRecordsOf(file: TaskFile, { t, format, language }: Wording): LateRe
 
   return [
     ...late('visit', file.visits, (visit) => [format.dateTime(visit.arriveAt)]),
+    ...late(
+      'visit',
+      file.visits.map((visit) => ({ ...visit, late: visit.departLate })),
+      ({ departAt }) => [departAt ? format.dateTime(departAt) : ''],
+    ),
     ...late('scan', file.scans, (scan) => [elevator(scan.elevatorId), format.dateTime(scan.scannedAt)]),
     ...late('answer', file.answers, ({ elevatorId, itemKey, value }) => {
       const item = templateOf(file)?.items.find(({ key }) => key === itemKey);
-      return [elevator(elevatorId), labelIn(item?.label ?? {}, language), String(value)];
+      return [
+        elevator(elevatorId),
+        labelIn(item?.label ?? {}, language),
+        answerText(item ?? {}, value, wording),
+      ];
     }),
     ...late('workNote', file.workNotes, (note) => [note.text]),
     ...late('finding', file.findings, ({ elevatorId, severity, component, note }) => [
@@ -64,6 +76,7 @@ export function LateEvidence({ file }: { file: TaskFile }): ReactNode {
           ))}
         </Rows>
       )}
+      <Gallery items={media} />
     </Section>
   );
 }

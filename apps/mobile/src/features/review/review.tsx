@@ -1,16 +1,19 @@
 import type { TaskView } from '@emt/client';
-import { subjectOf } from '@emt/domain';
+import { collections } from '@emt/domain';
 import { useQuery } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { EmptyState, IconButton, Screen } from '../../design';
-import { useClient, useLanguage, useLive, usePdf, valueOf } from '../../hooks';
+import { EmptyState, Screen } from '../../design';
+import { useClient, useLanguage, useLive, valueOf } from '../../hooks';
 import { awaitsDecision } from '../approvals/queue';
+import { ReportPdfButton } from '../report/report-pdf-button';
+import { ReportWork, useReport } from '../report/report-view';
 import { OnceRead } from '../sync/once-read';
 import { Decision, type OnNext } from './decision';
 import { Deliveries } from './deliveries';
 import { LateEvidence } from './late-evidence';
 import { Presence } from './presence';
+import { Site } from './site';
 import { Standing } from './standing';
 import { StatusHistory } from './status-history';
 
@@ -45,26 +48,21 @@ function ReviewOf({ taskId, onNext }: { taskId: string; onNext?: OnNext }): Reac
 }
 
 function Evidence({ view, onNext }: { view: TaskView; onNext?: OnNext }): ReactNode {
-  const { t } = useLanguage();
-  const pdf = usePdf();
-  const { file, actor } = view;
+  const { file, actor, sync } = view;
+  const report = useReport(file);
+  const begun =
+    report.emergency !== null || collections.some((name) => name !== 'holds' && file[name].length > 0);
   return (
     <Screen
-      title={subjectOf(file).client.name}
-      actions={
-        <IconButton
-          icon={FileText}
-          color="indicator"
-          label={t('review.pdf')}
-          busy={pdf.busy}
-          onPress={() => pdf.open({ kind: 'report', taskId: file.id }, file.id)}
-        />
-      }
+      title={report.client.name}
       footer={awaitsDecision(view) && <Decision view={view} onNext={onNext} />}
     >
       <Standing view={view} />
+      {begun && <ReportWork report={report} />}
       <Presence file={file} />
       <LateEvidence file={file} />
+      <Site file={file} />
+      <ReportPdfButton file={file} sync={sync} />
       <StatusHistory file={file} />
       {actor.supervises && <Deliveries file={file} />}
     </Screen>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Badges, Banner, Row, Rows, Text } from '../../design';
 import { useLanguage } from '../../hooks';
 import { exceptionLooks } from '../approvals/exception-looks';
+import { Gallery } from '../media/gallery';
 import { ConditionBadges, StatusBadge, SyncBadge, VisitTypeBadge } from '../tasks/task-badges';
 
 /** Who has the task, where it stands, and why it needs a supervisor's eyes. */
@@ -22,7 +23,7 @@ export function Standing({ view: { file, sync } }: { view: TaskView }): ReactNod
         <Row title={technicianName} detail={`${format.dateTime(scheduledAt)} · ${format.code(file.id)}`}>
           {onSiteMs > 0 && (
             <Text variant="caption" color="quiet">
-              {t('review.onSite', { count: Math.ceil(onSiteMs / 60_000) })}
+              {t('review.onSite', { count: Math.max(1, Math.round(onSiteMs / 60_000)) })}
             </Text>
           )}
           <Badges>
@@ -38,7 +39,9 @@ export function Standing({ view: { file, sync } }: { view: TaskView }): ReactNod
             {...exceptionLooks[exception]}
             title={t(`exception.${exception}`)}
             detail={t(`exception.${exception}.why`)}
-          />
+          >
+            {exception === 'reused_photo' && <Gallery items={file.media.filter((item) => item.reused)} />}
+          </Row>
         ))}
       </Rows>
       {hold && (

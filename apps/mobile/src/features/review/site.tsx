@@ -1,0 +1,32 @@
+import { taskElevators, type TaskFile } from '@emt/domain';
+import History from 'lucide-react-native/icons/history';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { Row, Rows, Section, Text } from '../../design';
+import { useLanguage } from '../../hooks';
+import { useAppNavigation } from '../../navigation/routes';
+
+/** What the office said about the job, and the way to each elevator's history, logbook and label. */
+export function Site({ file }: { file: TaskFile }): ReactNode {
+  const { t, format } = useLanguage();
+  const navigation = useAppNavigation();
+  const { name, address, contractNo } = file.client;
+  return (
+    <Section title={t('review.site')}>
+      <Rows>
+        <Row icon={MapPin} title={address || name} detail={contractNo && format.code(contractNo)}>
+          {file.notes !== '' && <Text selectable>{file.notes}</Text>}
+        </Row>
+        {taskElevators(file).map(({ id, label }) => (
+          <Row
+            key={id}
+            icon={History}
+            title={label}
+            detail={t('review.elevator')}
+            onPress={() => navigation.navigate('Elevator', { taskId: file.id, elevatorId: id })}
+          />
+        ))}
+      </Rows>
+    </Section>
+  );
+}
