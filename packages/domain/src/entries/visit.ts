@@ -95,7 +95,7 @@ export const visitRule: Rule<'visit'> = {
     const departs = visit.departAt === null && entry.payload.departAt !== null;
     draft.put('visits', departs ? depart(file, visit, entry.payload, clockSkewS) : visit);
     if (known || actor.id !== file.assigneeId) return;
-    file.templateVersion = pinnedVersion(file, actor.id) ?? file.templateVersion;
+    file.templateVersion = templateOf(file, pinnedVersion(file, actor.id))?.version ?? file.templateVersion;
     clearHolds(draft, visit.arriveAt);
   },
 };
