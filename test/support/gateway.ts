@@ -26,8 +26,8 @@ export async function startGateway({ variables, environment: shared, ...parts }:
   const database = openDatabase(settings.DATABASE_URL, 5);
   const clock = parts.clock ?? { nowMs: Date.now };
   const whatsapp = createWhatsAppStandIn(clock);
-  const log = createLog('error');
-  const gateway = await createGateway({ settings, database, whatsapp, log, ...parts, clock });
+  const defaults = { whatsapp, log: createLog('error'), sendsInBackground: !parts.clock };
+  const gateway = await createGateway({ settings, database, ...defaults, ...parts, clock });
   const url = await gateway.app.listen({ host: settings.HOST, port: settings.PORT });
   return {
     ...gateway,
@@ -35,6 +35,8 @@ export async function startGateway({ variables, environment: shared, ...parts }:
     environment,
     /** The stand-in that this gateway sends to, unless it was handed another. */
     whatsapp,
+    /** Sends every alert that is due. With a clock handed in, none goes otherwise unless `sendsInBackground`. */
+    sendAlerts: gateway.context.alerts.sendDue,
     /** Rows, with their columns in camelCase. */
     query: async (text: string) =>
       (await database.run((db) => sql.raw<Record<string, unknown>>(text).execute(db))).rows,

@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import type { Db } from '../db/connection';
+import { changeDeliveries } from './alert-state';
+import type { Failure, QueuedDelivery } from './delivery';
+import { canNeverGo } from './meta-errors';
+
+const retryDelaysMs = [5000, 30_000, 5 * 60_000];
+const giveUpAfterMs = 24 * 60 * 60 * 1000;
+const expiriesAtOnce = 500;
+
+/** A webhook may have come before Meta's reply was recorded, so the state is never lowered. */
+export function recordSent(db: Db, delivery: QueuedDelivery, messageId: string, now: Date): Promise<void> {
+  const change = sql`
+    update deliveries set state = greatest(state, 'sent'), message_id = ${messageId}, updated_at = ${now}
+    where id = ${delivery.id} and resends = ${delivery.resends}`;
+  return changeDeliveries(db, [delivery.taskId], change, now);
+}
+
+/** Counts a try, and either sets the time of the next or marks the delivery failed. */
+export function recordFailure(db: Db, delivery: QueuedDelivery, failure: Failure, now: Date): Promise<void> {
+  const delayMs = canNeverGo(failure) ? undefined : retryDelaysMs[delivery.tries];
+  const next =
+    delayMs === undefined
+      ? sql`state = 'failed', failure = ${JSON.stringify(failure)}`
+      : sql`due_at = ${new Date(now.getTime() + delayMs)}`;
+  const change = sql`
+    update deliveries set ${next}, tries = ${delivery.tries + 1}, updated_at = ${now}
+    where id = ${delivery.id} and resends = ${delivery.resends} and state < 'sent'`;
+  return changeDeliveries(db, [delivery.taskId], change, now);
+}
+
+/** Gives up some of the deliveries that have waited a whole day. Says whether there were any. */
+export async function expireOverdue(
+  { database, log }: Pick<Context, 'database' | 'log'>,
+  now: Date,
+): Promise<boolean> {
+  const cutoff = new Date(now.getTime() - giveUpAfterMs);
+  const { rows } = await database.run((db) =>
+    sql<{ id: string; taskId: string }>`
+      select id, task_id from deliveries where pending_since <= ${cutoff}
+      order by pending_since limit ${expiriesAtOnce}`.execute(db),
+  );
+  if (rows.length === 0) return false;
+
+  const failure: Failure = { cause: 'expired', metaCode: null };
+  const change = sql`
+    update deliveries set state = 'failed', failure = ${JSON.stringify(failure)}, updated_at = ${now}
+    where id = any(${rows.map(({ id }) => id)}) and state < 'sent' and queued_at <= ${cutoff}`;
+  const taskIds = rows.map(({ taskId }) => taskId);
+  await database.transaction((db) => changeDeliveries(db, taskIds, change, now));
+  log.warn({ count: rows.length }, 'alerts were given up after 24 h');
+  return true;
+}

@@ -1,0 +1,66 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { workJobs } from './jobs';
+import { createSender, type SenderNeeds } from './sender';
+
+/** Retries, paced messages, escalations and the leases of killed processes all come due with no job to say so. */
+const lookEveryMs = 1000;
+const minRestMs = 50;
+/** Meta's limit for one sender, which a gateway's processes share evenly. */
+const messagesPerSecond = 80;
+/** The worker waits for a database that is down, and a job left behind costs nothing. */
+const workerGraceMs = 2000;
+
+export interface Runner {
+  /** Sends in the background from now on. */
+  start: () => void;
+  /** For a runner that was not started: sends all that is due by the clock, and settles once it is recorded. */
+  sendDue: () => Promise<void>;
+  /** Settles once the messages under way are recorded. */
+  stop: () => Promise<void>;
+}
+
+const rest = (delayMs: number, signal: AbortSignal): Promise<unknown> =>
+  Promise.allSettled([sleep(delayMs, undefined, { signal })]);
+
+export function createRunner(needs: SenderNeeds): Runner {
+  const stopping = new AbortController();
+  let roused = new AbortController();
+  const rouse = (): void => roused.abort();
+  const sender = createSender(needs, stopping.signal, rouse);
+  const msPerMessage = (1000 / messagesPerSecond) * needs.settings.PROCESSES;
+  let looping: Promise<void> | undefined;
+  let working: Promise<void> | undefined;
+
+  async function loop(): Promise<void> {
+    while (!stopping.signal.aborted) {
+      roused = new AbortController();
+      const begun = await sender.beginDue().catch((error: unknown) => {
+        needs.log.warn({ err: error }, 'the alert queue could not be read');
+        return 0;
+      });
+      await Promise.all([
+        rest(Math.max(minRestMs, begun * msPerMessage), stopping.signal),
+        rest(lookEveryMs, roused.signal),
+      ]);
+    }
+  }
+
+  return {
+    start() {
+      looping = loop();
+      working = workJobs(needs, stopping.signal, rouse);
+    },
+
+    async sendDue() {
+      while ((await sender.beginDue()) > 0) await sender.finished();
+    },
+
+    async stop() {
+      stopping.abort();
+      rouse();
+      await looping;
+      await sender.finished();
+      await Promise.race([working, sleep(workerGraceMs, undefined, { ref: false })]);
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Context } from '../context';
+import type { Db } from '../db/connection';
+import { DatabaseUnavailable } from '../db/database';
+import { attachPdf, takeUnprinted } from './attachments';
+import { escalateDue } from './emergencies';
+import { messageOf } from './message';
+import { failureOf, pauseMsFor, recipientThrottled } from './meta-errors';
+import { expireOverdue, recordFailure, recordSent } from './outcomes';
+import type { Enqueue } from './queue';
+import { endTurn, takeTurns, type Turn } from './turns';
+import type { WhatsApp } from './whatsapp';
+
+export type SenderNeeds = Pick<Context, 'clock' | 'database' | 'log' | 'reports' | 'settings'> & {
+  whatsapp: WhatsApp;
+  enqueue: Enqueue;
+};
+
+export interface Sender {
+  /** Begins what is due, as far as there is room. Gives the number of messages and PDFs begun, without awaiting them. */
+  beginDue: () => Promise<number>;
+  /** Settles when all that has begun is over. */
+  finished: () => Promise<unknown>;
+}
+
+const messagesAtOnce = 16;
+const recordAgainMs = 250;
+
+/** `onFinish` is called whenever a message or a PDF is over, since another may then be due. */
+export function createSender(needs: SenderNeeds, stopping: AbortSignal, onFinish: () => void): Sender {
+  const { clock, database, log, settings, whatsapp } = needs;
+  const now = (): Date => new Date(clock.nowMs());
+  const sending = new Set<Promise<void>>();
+  const printing = new Set<Promise<void>>();
+  let pausedUntilMs = 0;
+  let recording: Promise<unknown> = Promise.resolve();
+
+  function track(underWay: Set<Promise<void>>, work: Promise<void>): void {
+    const tracked = work
+      .catch((error: unknown) => log.error({ err: error }, 'an alert was left until its lease ends'))
+      .finally(() => {
+        underWay.delete(tracked);
+        onFinish();
+      });
+    underWay.add(tracked);
+  }
+
+  /** Meta's reply is held through a database outage, because a message that is not recorded goes out again. */
+  async function persist(write: (db: Db) => Promise<void>): Promise<void> {
+    for (;;) {
+      try {
+        return await database.transaction(write);
+      } catch (error) {
+        if (!(error instanceof DatabaseUnavailable) || stopping.aborted) throw error;
+        await sleep(recordAgainMs);
+      }
+    }
+  }
+
+  /** One at a time, so that a burst of replies takes one connection from the pool that requests use. */
+  function record(write: (db: Db) => Promise<void>): Promise<void> {
+    const recorded = recording.then(() => persist(write));
+    recording = Promise.allSettled([recorded]);
+    return recorded;
+  }
+
+  async function send(turn: Turn): Promise<void> {
+    const { delivery } = turn;
+    if (!delivery) return record((db) => endTurn(db, turn, 'nothing', now()));
+    const reply = await whatsapp.send(messageOf(delivery, settings.COMPANY_TIME_ZONE));
+    if (!reply.ok) {
+      log.warn({ deliveryId: delivery.id, metaCode: reply.code }, 'WhatsApp did not take a message');
+      if (reply.code === recipientThrottled) return record((db) => endTurn(db, turn, 'all', now()));
+      const pauseMs = pauseMsFor(reply.code);
+      if (pauseMs) {
+        pausedUntilMs = Math.max(pausedUntilMs, clock.nowMs() + pauseMs);
+        return record((db) => endTurn(db, turn, 'nothing', now()));
+      }
+    }
+    return record(async (db) => {
+      if (reply.ok) await recordSent(db, delivery, reply.id, now());
+      else await recordFailure(db, delivery, failureOf(reply.code), now());
+      await endTurn(db, turn, 'one', now());
+    });
+  }
+
+  return {
+    async beginDue() {
+      // After an outage the leases have run out, so what was sent before it must be recorded before more is taken.
+      await recording;
+      await escalateDue(needs, now());
+      while (!stopping.aborted && (await expireOverdue(needs, now())));
+
+      const room = clock.nowMs() < pausedUntilMs ? 0 : messagesAtOnce - sending.size;
+      const turns = room > 0 ? await database.run((db) => takeTurns(db, room, now())) : [];
+      for (const turn of turns) track(sending, send(turn));
+
+      const report = printing.size === 0 && (await database.run((db) => takeUnprinted(db, now())));
+      if (report) track(printing, attachPdf(needs, report));
+      return turns.length + (report ? 1 : 0);
+    },
+
+    finished: () => Promise.all([...sending, ...printing]),
+  };
+}

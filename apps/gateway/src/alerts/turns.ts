@@ -1,0 +1,83 @@
+import { sql } from 'kysely';
+import type { Db } from '../db/connection';
+import type { Statement } from '../db/statements';
+import type { QueuedDelivery } from './delivery';
+import { timeoutsMs } from './whatsapp';
+
+/** Meta allows each recipient one message every 6 s, and lends up to 45 ahead. */
+const intervalMs = 6000;
+const burst = 30;
+
+/** The longest that a killed process keeps a recipient waiting. */
+const leaseMs = 2 * timeoutsMs.send;
+
+/** The sole right to send to one recipient, which is what keeps their messages in order across processes. */
+export interface Turn {
+  recipient: string;
+  lease: string;
+  repaidAt: Date;
+  /** Null if what was due has been settled some other way. */
+  delivery: QueuedDelivery | null;
+}
+
+/** What goes next to the row of `recipients` at hand. One that awaits a retry holds back only its own task's. */
+const nextDelivery = (now: Date): Statement => sql`
+  select * from deliveries next
+  where recipient = recipients.recipient and state = 'pending' and due_at <= ${now}
+    and (kind <> 'report' or document is not null)
+    and seq = (
+      select min(seq) filter (where recipient = next.recipient and state = 'pending' and urgent = next.urgent)
+      from deliveries where task_id = next.task_id)
+  order by urgent desc, seq limit 1`;
+
+async function admitWakeups(db: Db, now: Date): Promise<void> {
+  await sql`
+    with taken as (
+      delete from recipient_wakeups where ctid = any(array(select ctid from recipient_wakeups for update skip locked))
+      returning recipient, urgent)
+    insert into recipients (recipient, urgent, due_at, free_at, repaid_at)
+    select recipient, bool_or(urgent), ${now}, ${now}, ${now} from taken group by recipient order by recipient
+    on conflict (recipient) do update set
+      urgent = recipients.urgent or excluded.urgent,
+      due_at = greatest(recipients.free_at, least(recipients.due_at, excluded.due_at))`.execute(db);
+}
+
+/** Leases up to `count` of the recipients who are due: those with something urgent first, then the longest waiting. */
+export async function takeTurns(db: Db, count: number, now: Date): Promise<Turn[]> {
+  await admitWakeups(db, now);
+  const until = new Date(now.getTime() + leaseMs);
+  const { rows } = await sql<Turn>`
+    update recipients set lease = gen_random_uuid(), free_at = ${until}, due_at = ${until}
+    where recipient = any(array(
+      select recipient from recipients where due_at <= ${now}
+      order by urgent desc, due_at limit ${count} for no key update skip locked))
+    returning recipient, lease, repaid_at, (
+      select to_json(delivery) from (
+        select id, task_id as "taskId", kind, facts, recipient, language, document, tries, resends
+        from (${nextDelivery(now)}) next) delivery) as delivery`.execute(db);
+  return rows;
+}
+
+/** What a turn cost the recipient's allowance: one message, nothing, or by Meta's word all that was left. */
+export type Spent = 'one' | 'nothing' | 'all';
+
+/** Frees the recipient and works out when they are next due, within a transaction. */
+export async function endTurn(db: Db, turn: Turn, spent: Spent, now: Date): Promise<void> {
+  const owedMs = Math.max(0, turn.repaidAt.getTime() - now.getTime());
+  const debtMs = { nothing: owedMs, one: owedMs + intervalMs, all: burst * intervalMs }[spent];
+  const after = (delayMs: number): Date => new Date(now.getTime() + Math.max(0, delayMs));
+  const { rows: held } = await sql`
+    update recipients
+    set lease = null, repaid_at = ${after(debtMs)}, free_at = ${after(debtMs - (burst - 1) * intervalMs)}
+    where recipient = ${turn.recipient} and lease = ${turn.lease} returning recipient`.execute(db);
+  if (held.length === 0) return;
+
+  // A statement of its own, begun with the row locked, so that it sees every delivery whose wake-up is already spent.
+  const pending = sql`deliveries where recipient = recipients.recipient and state = 'pending'`;
+  await sql`
+    update recipients set
+      urgent = coalesce((select urgent from ${pending} order by urgent desc, seq limit 1), false),
+      due_at = case when (select true from (${nextDelivery(now)}) next) then free_at else (
+        select min(greatest(due_at, recipients.free_at)) from ${pending} and due_at > ${now}) end
+    where recipient = ${turn.recipient}`.execute(db);
+}
