@@ -2,6 +2,7 @@ import type { Result, SyncStatus } from './api';
 import { memoize } from './live';
 import { createUploader, type Uploader } from './media/uploads';
 import type { Ports } from './ports';
+import { attempt } from './result';
 import { openStorage } from './store/storage';
 import { fileOfEntry, pathOf, progressOf, unsentEntries } from './store/tables';
 import { createSync, type Account, type Sync } from './sync/sync';
@@ -71,8 +72,12 @@ export async function openWorkspace(
     sync,
     uploader,
 
-    // People are waiting to hear of a status change, and it is usually a burst's last tap.
-    saved: (entry) => (entry.entity === 'statusChange' ? sync.due() : sync.work()),
+    saved({ entity }) {
+      if (entity === 'media') void attempt(ports, () => storage.leaveRoom());
+      // People are waiting to hear of a status change, and it is usually a burst's last tap.
+      if (entity === 'statusChange') sync.due();
+      else sync.work();
+    },
 
     status: () =>
       statusOf(

@@ -87,7 +87,7 @@ export function createSession(
     get: () => session,
     token: () => token,
     employee: () => session.employee,
-    downloadHeaders: () => headers(limits.sessionIdleMs),
+    downloadHeaders: () => headers(limits.sessionIdleMs - 1000),
     send,
     expire,
     isExpired,

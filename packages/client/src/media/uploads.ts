@@ -83,7 +83,8 @@ export function createUploader(ports: Ports, around: Surroundings): Uploader {
 
   /** Succeeds with whether the gateway now needs no more of the file. */
   async function sendPiece(file: QueuedFile, signal: AbortSignal): Promise<Result<boolean>> {
-    const offset = receivedBytes(file);
+    // After a restore the gateway still has most files, and an empty piece asks without sending them.
+    const offset = file.resent && !transfers.has(file.id) ? file.sizeBytes : receivedBytes(file);
     const length = Math.min(portion.size(), file.sizeBytes - offset);
     const bytes = await files.read(pathOf(folder, file), offset, length);
     if (!bytes || (bytes.length === 0 && length > 0)) return fail('file_lost');

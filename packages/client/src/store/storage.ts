@@ -18,6 +18,8 @@ export interface Storage {
     file: Pick<LocalFile, 'id' | 'kind'>,
     use: (sizeBytes: number) => Promise<Value>,
   ): Promise<Value>;
+  /** Drops the oldest copies of files until the camera has room. */
+  leaveRoom(): Promise<void>;
   /** Drops the copies that are too old or in the way, and the files that no row names. */
   tidy(): Promise<void>;
   /** Leaves only the work that the gateway does not have. */
@@ -52,6 +54,16 @@ export async function openStorage(ports: Ports, name: string, onCommit?: () => v
     }
   }
 
+  async function leaveRoom(): Promise<void> {
+    for (const file of store.all('keptFiles')) {
+      if (((await files.freeBytes?.()) ?? Infinity) >= reserveBytes) return;
+      await store.commit(async (writes) => {
+        if (store.get('keptFiles', file.id)) await files.remove(pathOf(folder, file));
+        writes.remove('keptFiles', file.id);
+      });
+    }
+  }
+
   async function removeOrphans(): Promise<void> {
     const present = await files.list(folder);
     const refused = store.all('refused').flatMap(({ entry }) => fileOfEntry(entry) ?? []);
@@ -72,6 +84,7 @@ export async function openStorage(ports: Ports, name: string, onCommit?: () => v
       close: () => serial(() => store.close()),
     },
     folder,
+    leaveRoom,
 
     async withCapture(uri, file, use) {
       const path = pathOf(folder, file);
@@ -86,7 +99,7 @@ export async function openStorage(ports: Ports, name: string, onCommit?: () => v
 
     async tidy() {
       const beforeMs = clock.nowMs() - keptForMs;
-      if (((await files.freeBytes?.()) ?? Infinity) < reserveBytes) await evict();
+      await leaveRoom();
       await store.commit((writes) => {
         expireCopies(store, writes, beforeMs);
         for (const { id, taskId, atMs } of store.all('notified')) {

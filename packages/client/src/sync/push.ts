@@ -11,6 +11,8 @@ import { createPortion } from './portion';
 export interface Pusher {
   /** Offers the gateway each entry that is queued and due, once. */
   push: (signal: AbortSignal) => Promise<Result>;
+  /** The task has changed, so what its resent entries were waiting for may have come. */
+  reconsider: (taskId: string) => void;
   reset: () => void;
 }
 
@@ -116,6 +118,11 @@ export function createPusher(store: WorkStore, send: Send, clock: Clock, onDue: 
 
   return {
     push,
+    reconsider(taskId) {
+      if (!early.isWaiting(taskId)) return;
+      early.forget(taskId);
+      onDue();
+    },
     reset() {
       for (const state of [portion, setAside, early]) state.reset();
     },

@@ -66,6 +66,7 @@ export function createSync(ports: Ports, storage: Storage, account: Account, lis
       if (page.profile) await account.updateProfile(page.profile);
       for (const notification of await storePage(store, page, account.employee().id, clock.nowMs()))
         void attempt(ports, () => account.notify(notification));
+      for (const { id } of page.tasks) pusher.reconsider(id);
       more = page.more;
     }
     syncedAtMs = clock.nowMs();
