@@ -40,6 +40,14 @@ function kind<const Entity extends string, const Op extends string, Payload exte
 const anyId = text(4 * limits.idChars);
 const answerKey = { elevatorId: erpId, itemKey: erpId };
 
+/** The app's form checks a part by these too. */
+export const partFields = {
+  name: name.min(1),
+  number: name.default(''),
+  quantity: z.number().positive().max(1_000_000),
+  elevatorId: orNull(erpId),
+};
+
 const upserts = z.discriminatedUnion('entity', [
   kind('visit', 'upsert', {
     checklistTemplateId: erpId.optional().describe('The template that `templateVersion` belongs to.'),
@@ -102,13 +110,7 @@ const upserts = z.discriminatedUnion('entity', [
   kind('serviceState', 'upsert', { elevatorId: erpId, outOfService: z.boolean(), at: instant }),
   kind('hold', 'upsert', { reason: z.enum(holdReasons), note: note.default(''), at: instant }),
   kind('milestone', 'upsert', { kind: z.enum(milestoneKinds), at: instant }),
-  kind('part', 'upsert', {
-    name: name.min(1),
-    number: name.default(''),
-    quantity: z.number().positive().max(1_000_000),
-    elevatorId: orNull(erpId),
-    at: instant,
-  }),
+  kind('part', 'upsert', { ...partFields, at: instant }),
   kind('signature', 'upsert', {
     name: name.min(1),
     strokes: z
