@@ -1,4 +1,4 @@
-import type { WorkPhase } from '@emt/domain';
+import type { HoldReason, WorkPhase } from '@emt/domain';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -10,7 +10,22 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-export type Routes = {
+export type VisitRoutes = {
+  Task: { taskId: string };
+  Scan: { taskId: string };
+  Elevators: { taskId: string; opens: 'Checklist' | 'Elevator' };
+  Elevator: { taskId: string; elevatorId: string };
+  Checklist: { taskId: string; elevatorId: string; itemKey?: string };
+  Media: { taskId: string; phase?: WorkPhase };
+  Finding: { taskId: string; elevatorId?: string };
+  Hold: { taskId: string; reason?: HoldReason };
+  Parts: { taskId: string };
+  Signature: { taskId: string };
+  ChangeStatus: { taskId: string };
+  Report: { taskId: string };
+};
+
+export type Routes = VisitRoutes & {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Password: undefined;
@@ -19,13 +34,6 @@ export type Routes = {
   /** `inQueue` makes a decision lead on to the next task that awaits one. */
   Review: { taskId: string; inQueue?: boolean };
   Devices: { query: string } | undefined;
-  Task: { taskId: string };
-  Scan: { taskId: string };
-  Checklist: { taskId: string; elevatorId?: string; itemKey?: string };
-  Media: { taskId: string; phase?: WorkPhase };
-  ChangeStatus: { taskId: string };
-  Report: { taskId: string };
-  Elevator: { taskId: string; elevatorId: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

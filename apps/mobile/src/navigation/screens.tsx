@@ -6,6 +6,8 @@ import { DevicesScreen } from '../features/devices/devices-screen';
 import { ReviewScreen } from '../features/review/review-screen';
 import { PasswordScreen } from '../features/settings/password-screen';
 import { SignInScreen } from '../features/sign-in/sign-in-screen';
+import { DraftsProvider } from '../features/visit/autosave';
+import { visitScreens } from '../features/visit/visit-screens';
 import type { Routes } from './routes';
 import { Tabs } from './tabs';
 
@@ -22,7 +24,10 @@ export function SignedOutScreens(): ReactNode {
 
 export function SignedInScreens(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={options}>
+    <Stack.Navigator
+      screenOptions={options}
+      layout={({ children }) => <DraftsProvider>{children}</DraftsProvider>}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />
@@ -30,6 +35,18 @@ export function SignedInScreens(): ReactNode {
       <Stack.Screen name="Archive" component={ArchiveScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="Task" component={visitScreens.Task} />
+      <Stack.Screen name="Scan" component={visitScreens.Scan} />
+      <Stack.Screen name="Elevators" component={visitScreens.Elevators} />
+      <Stack.Screen name="Elevator" component={visitScreens.Elevator} />
+      <Stack.Screen name="Checklist" component={visitScreens.Checklist} />
+      <Stack.Screen name="Media" component={visitScreens.Media} />
+      <Stack.Screen name="Finding" component={visitScreens.Finding} />
+      <Stack.Screen name="Hold" component={visitScreens.Hold} />
+      <Stack.Screen name="Parts" component={visitScreens.Parts} />
+      <Stack.Screen name="Signature" component={visitScreens.Signature} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="ChangeStatus" component={visitScreens.ChangeStatus} />
+      <Stack.Screen name="Report" component={visitScreens.Report} />
     </Stack.Navigator>
   );
 }

@@ -13,6 +13,8 @@ import { trade } from './trade';
 import { pdf } from './pdf';
 import { pdfLogbook } from './pdf-logbook';
 import { pdfReport } from './pdf-report';
+import { visit } from './visit';
+import { checklist } from './checklist';
 import { vocabulary } from './vocabulary';
 import { whatsapp } from './whatsapp';
 
@@ -31,6 +33,8 @@ export const catalogue = {
   ...pdfReport,
   ...pdfLogbook,
   ...common,
+  ...checklist,
+  ...visit,
   ...trade,
   ...preview,
   ...media,

@@ -177,10 +177,10 @@ export const trade = {
   'parts.number': { en: 'Part number', ar: 'رقم القطعة', bn: 'যন্ত্রাংশের নম্বর', ml: 'പാർട്ട് നമ്പർ' },
   'parts.quantity': { en: 'Quantity', ar: 'الكمية', bn: 'পরিমাণ', ml: 'എണ്ണം' },
   'parts.quantityRule': {
-    en: 'Enter a number above 0, up to {{max}}.',
-    ar: 'أدخل رقمًا أكبر من ٠ ولا يتجاوز {{max}}.',
-    bn: '০-এর বেশি, সর্বোচ্চ {{max}} পর্যন্ত একটি সংখ্যা লিখুন।',
-    ml: '0-ന് മുകളിൽ {{max}} വരെയുള്ള സംഖ്യ നൽകുക.',
+    en: 'Enter a number above 0.',
+    ar: 'أدخل رقمًا أكبر من صفر.',
+    bn: 'শূন্যের বেশি একটি সংখ্যা লিখুন।',
+    ml: 'പൂജ്യത്തിന് മുകളിലുള്ള സംഖ്യ നൽകുക.',
   },
   'parts.add': { en: 'Add the part', ar: 'إضافة القطعة', bn: 'যন্ত্রাংশ যোগ করুন', ml: 'പാർട്ട് ചേർക്കുക' },
   'parts.delete': {

@@ -21,3 +21,18 @@ export function headingOf(
   const heading = labelIn(item.section ?? {}, language);
   return heading !== '' && heading !== labelIn(previous?.section ?? {}, language) ? heading : null;
 }
+
+/** A pair of bounds in words, or null if there is neither. */
+export function rangeText(
+  item: ChecklistItem,
+  [min, max]: readonly (number | undefined)[],
+  wording: Wording,
+): string | null {
+  const { t, format } = wording;
+  if (max === undefined)
+    return min === undefined ? null : t('checklist.atLeast', { min: answerText(item, min, wording) });
+  const top = answerText(item, max, wording);
+  return min === undefined
+    ? t('checklist.atMost', { max: top })
+    : t('checklist.between', { min: format.number(min), max: top });
+}

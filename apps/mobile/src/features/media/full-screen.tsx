@@ -8,13 +8,15 @@ import { useLanguage } from '../../hooks';
 interface FullScreenProps {
   title: string;
   onClose: () => void;
+  /** At the end of the title's line. */
+  note?: ReactNode;
   /** Under the picture, within reach of a thumb. */
   controls: ReactNode;
   children: ReactNode;
 }
 
 /** A dark stage over the whole app, for a picture. It is open for as long as it is rendered. */
-export function FullScreen({ title, onClose, controls, children }: FullScreenProps): ReactNode {
+export function FullScreen({ title, onClose, note, controls, children }: FullScreenProps): ReactNode {
   const { t } = useLanguage();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
@@ -23,9 +25,12 @@ export function FullScreen({ title, onClose, controls, children }: FullScreenPro
       <Directed style={{ backgroundColor: colors.window, paddingTop: top, paddingBottom: bottom }}>
         <Inline style={styles.header}>
           <IconButton icon={X} color="indicator" label={t('common.close')} onPress={onClose} />
-          <Text role="heading" strong color="indicator">
-            {title}
-          </Text>
+          <Stack grow>
+            <Text role="heading" strong color="indicator">
+              {title}
+            </Text>
+          </Stack>
+          {note}
         </Inline>
         <Stack grow>{children}</Stack>
         <Inline gap="lg" style={styles.controls}>
@@ -37,6 +42,6 @@ export function FullScreen({ title, onClose, controls, children }: FullScreenPro
 }
 
 const styles = StyleSheet.create({
-  header: { padding: space.xs },
+  header: { padding: space.xs, paddingEnd: space.gutter },
   controls: { justifyContent: 'center', padding: space.md },
 });

@@ -1,0 +1,72 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { memo, type ReactNode } from 'react';
+import { EmptyState, Indicator, Row, Rows, Screen, Section } from '../../design';
+import { useLanguage } from '../../hooks';
+import { useAppNavigation, type VisitRoutes } from '../../navigation/routes';
+import { progressOf, type ElevatorProgress } from '../visit/progress';
+import { useTaskId, useTaskValue } from '../visit/task-scope';
+import { ElevatorBadges } from './elevator-badges';
+
+interface ElevatorRowProps extends Pick<VisitRoutes['Elevators'], 'opens'> {
+  elevator: ElevatorProgress;
+}
+
+export const ElevatorRow = memo(function ElevatorRow({ elevator, opens }: ElevatorRowProps): ReactNode {
+  const { t } = useLanguage();
+  const navigation = useAppNavigation();
+  const taskId = useTaskId();
+  const total = useTaskValue(({ file }) => progressOf(file).required);
+  const counts = opens === 'Checklist' && total > 0;
+  return (
+    <Row
+      title={elevator.label}
+      detail={
+        counts ? t('preview.answered', { done: total - elevator.missingKeys.length, total }) : elevator.model
+      }
+      onPress={() => navigation.navigate(opens, { taskId, elevatorId: elevator.id })}
+    >
+      <ElevatorBadges {...elevator} />
+    </Row>
+  );
+});
+
+const listedAtMost = 3;
+
+/** The first few of a task's elevators, each leading to its history. */
+export const ElevatorSummary = memo(function ElevatorSummary(): ReactNode {
+  const { t, format } = useLanguage();
+  const navigation = useAppNavigation();
+  const taskId = useTaskId();
+  const elevators = useTaskValue(({ file }) => progressOf(file).elevators);
+  return (
+    <Section title={t('preview.elevators')}>
+      <Rows>
+        {elevators.slice(0, listedAtMost).map((elevator) => (
+          <ElevatorRow key={elevator.id} elevator={elevator} opens="Elevator" />
+        ))}
+        {elevators.length > listedAtMost && (
+          <Row
+            start={<Indicator value={format.number(elevators.length)} />}
+            title={t('elevator.seeAll')}
+            onPress={() => navigation.navigate('Elevators', { taskId, opens: 'Elevator' })}
+          />
+        )}
+      </Rows>
+    </Section>
+  );
+});
+
+/** Takes the place of an elevator's screen when the office takes that elevator off the task. */
+export function ElevatorGone(): ReactNode {
+  const { t } = useLanguage();
+  return (
+    <Screen title={t('elevator.one')}>
+      <EmptyState
+        icon={Ban}
+        tone="caution"
+        title={t('failure.unknown_elevator')}
+        detail={t('remedy.stopWork')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { emergencyTimes, type EmergencyTimes } from '@emt/domain';
+import { useIsFocused } from '@react-navigation/native';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Power from 'lucide-react-native/icons/power';
+import Siren from 'lucide-react-native/icons/siren';
+import { memo, type ReactNode } from 'react';
+import { Button, Icon, Indicator, Inline, Plate, Stack, Text } from '../../design';
+import { useClient, useCommand, useLanguage, useNowMs } from '../../hooks';
+import { progressOf } from '../visit/progress';
+import { useEditable, useTaskId, useTaskValue, useWorkBarred } from '../visit/task-scope';
+import { Moments } from './moments';
+
+const hourMs = 60 * 60 * 1000;
+
+function RunningClock({ reportedAt }: Pick<EmergencyTimes, 'reportedAt'>): ReactNode {
+  const { t, format } = useLanguage();
+  const nowMs = useNowMs(useIsFocused() ? 1000 : hourMs);
+  return (
+    <Inline role="timer" gap="md">
+      <Icon icon={Siren} color="danger" size={28} />
+      <Stack grow>
+        <Text strong color="danger">
+          {t('emergency.sinceReported')}
+        </Text>
+      </Stack>
+      <Indicator large value={format.clock((nowMs - Date.parse(reportedAt)) / 1000)} />
+    </Inline>
+  );
+}
+
+/** The clock rests under another screen, and is set anew when this one comes back. */
+function Clock(props: Pick<EmergencyTimes, 'reportedAt'>): ReactNode {
+  return <RunningClock key={String(useIsFocused())} {...props} />;
+}
+
+/** The clock runs until the elevator is back in service. Each moment on the way takes one tap. */
+export const EmergencyPanel = memo(function EmergencyPanel(): ReactNode {
+  const { work } = useClient();
+  const { t } = useLanguage();
+  const taskId = useTaskId();
+  const editable = useEditable();
+  const barred = useWorkBarred();
+  const { run } = useCommand();
+  const times = useTaskValue(({ file }) => emergencyTimes(file));
+  const stopped = useTaskValue(({ file }) => progressOf(file).elevators.every((each) => each.outOfService));
+  const running = editable && times.restoredAt === null;
+  const record = (kind: 'released' | 'restored') => () =>
+    run(() => work.record(taskId, 'milestone', { kind }));
+
+  return (
+    <Plate tone={running ? 'danger' : undefined}>
+      {running && <Clock reportedAt={times.reportedAt} />}
+      <Moments times={times} />
+      {running && !barred && (
+        <>
+          {times.releasedAt === null && (
+            <Button
+              tone="danger"
+              icon={DoorOpen}
+              label={t('moment.releasedAt')}
+              onPress={record('released')}
+            />
+          )}
+          <Button
+            icon={Power}
+            label={t('moment.restoredAt')}
+            disabledReason={stopped ? t('emergency.outOfService') : null}
+            onPress={record('restored')}
+          />
+        </>
+      )}
+    </Plate>
+  );
+});

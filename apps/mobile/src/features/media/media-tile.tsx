@@ -1,0 +1,98 @@
+import type { Upload } from '@emt/client';
+import type { MediaItem } from '@emt/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Badge,
+  Button,
+  IconButton,
+  ProgressBar,
+  size,
+  Stack,
+  Text,
+  useTheme,
+  type BadgeLook,
+} from '../../design';
+import { describeFailure, useClient, useCommand, useLanguage, useLive } from '../../hooks';
+import { useRemove } from '../visit/remove';
+import { useEditable } from '../visit/task-scope';
+import { Thumbnail } from './thumbnail';
+
+const uploadLooks: Record<Upload['state'], BadgeLook> = {
+  queued: { icon: Clock, tone: 'caution' },
+  waiting_for_wifi: { icon: Wifi, tone: 'caution' },
+  uploading: { icon: CloudUpload, tone: 'brand' },
+  done: { icon: CloudCheck, tone: 'good' },
+  failed: { icon: CloudAlert, tone: 'danger' },
+};
+
+function UploadState({ item }: { item: MediaItem }): ReactNode {
+  const client = useClient();
+  const { t } = useLanguage();
+  const { run, busy } = useCommand();
+  // A file that another phone took has only the state that the gateway reports.
+  const { state, progress, failure } = useLive(client.uploads).get(item.id) ?? { state: item.uploadState };
+  return (
+    <>
+      <Badge {...uploadLooks[state]} bare={state === 'done'} label={t(`upload.${state}`)} />
+      {state === 'uploading' && <ProgressBar value={progress} label={t('upload.uploading')} />}
+      {failure && (
+        <>
+          <Text variant="caption">{describeFailure(t, failure).title}</Text>
+          <Button
+            icon={RefreshCw}
+            label={t('upload.retry')}
+            busy={busy}
+            onPress={() => run(() => client.retryUpload(item.id))}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+/** Sits in the corner of a picture. */
+export function DeleteCorner({ onPress }: { onPress: () => unknown }): ReactNode {
+  const { t } = useLanguage();
+  return (
+    <View style={[styles.corner, { backgroundColor: useTheme().colors.scrim }]}>
+      <IconButton icon={Trash} color="indicator" label={t('common.delete')} onPress={onPress} />
+    </View>
+  );
+}
+
+export function MediaTile({
+  item,
+  onOpen,
+}: {
+  item: MediaItem;
+  onOpen: (mediaId: string) => void;
+}): ReactNode {
+  const { t } = useLanguage();
+  const editable = useEditable();
+  const remove = useRemove('media');
+  return (
+    <Stack gap="xs">
+      <Thumbnail item={item} onOpen={onOpen} />
+      {editable && <DeleteCorner onPress={() => remove(item.id, t(`media.delete.${item.kind}`))} />}
+      <UploadState item={item} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    borderTopEndRadius: size.corner,
+    borderBottomStartRadius: size.corner,
+  },
+});

@@ -1,0 +1,54 @@
+import type { Result } from '@emt/client';
+import { checkReady, isFrozen } from '@emt/domain';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { Button, Screen } from '../../design';
+import { describeFailure, useClient, useCommand, useLanguage } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { useEditable, useTask } from '../visit/task-scope';
+import { MissingList } from './missing-list';
+import { ReportPdfButton } from './report-pdf-button';
+import { ReportView, useReport } from './report-view';
+
+export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactNode {
+  const { work } = useClient();
+  const { t } = useLanguage();
+  const { file, sync } = useTask();
+  const editable = useEditable();
+  const report = useReport(file);
+  const { run, busy } = useCommand();
+  const refusal = editable ? checkReady(file, 'submit') : null;
+
+  async function submit(): Promise<Result> {
+    // Someone who did all the work without tapping "Start work" has plainly started it.
+    const started = file.status === 'assigned' ? await work.changeStatus(file.id, 'start') : null;
+    const result = started?.ok === false ? started : await work.changeStatus(file.id, 'submit');
+    if (result.ok && navigation.isFocused()) {
+      const { routes, index } = navigation.getState();
+      navigation.pop(index - routes.findLastIndex(({ name }) => name === 'Task' || name === 'Tabs'));
+    }
+    return result;
+  }
+
+  return (
+    <Screen
+      title={t(isFrozen(file) ? 'preview.report' : 'preview.title')}
+      footer={
+        editable && (
+          <Button
+            kind="main"
+            icon={Send}
+            label={t('preview.submit')}
+            busy={busy}
+            disabledReason={refusal && describeFailure(t, refusal.reason).title}
+            onPress={() => run(submit)}
+          />
+        )
+      }
+    >
+      {editable ? <MissingList /> : <ReportPdfButton file={file} sync={sync} />}
+      <ReportView report={report} />
+      {editable && <ReportPdfButton file={file} sync={sync} />}
+    </Screen>
+  );
+}

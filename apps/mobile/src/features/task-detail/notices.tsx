@@ -1,0 +1,57 @@
+import type { TaskView } from '@emt/client';
+import { actionOf, activeHold, checkAssignee, nameOf } from '@emt/domain';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ComponentProps, ReactNode } from 'react';
+import { Banner } from '../../design';
+import { describeFailure, useLanguage, type Wording } from '../../hooks';
+import { isOnSite } from '../visit/progress';
+import { stepIcons, type Steps } from '../visit/steps';
+import { useTask } from '../visit/task-scope';
+
+const lines = (...texts: (string | null)[]): string => texts.filter(Boolean).join('\n');
+
+function standingOf({ file, actor }: TaskView, { t }: Wording): ComponentProps<typeof Banner> | null {
+  const refusal = checkAssignee(file, actor);
+  const change = file.statusChanges.at(-1);
+  if (file.status === 'completed') return { tone: 'good', title: t('visit.completed') };
+  if (refusal) return { tone: 'caution', ...describeFailure(t, refusal.reason) };
+  if (file.status === 'awaiting_approval')
+    return { tone: 'good', title: t('visit.submitted'), detail: t('visit.submittedDetail') };
+  if (!change || actionOf(change) !== 'return') return null;
+  return {
+    tone: 'caution',
+    icon: Undo2,
+    title: t('visit.returned', { name: nameOf(file, change.by) }),
+    detail: lines(change.returnReason && t(`returnReason.${change.returnReason}`), change.note),
+  };
+}
+
+/** What must be read before anything else: that the task is closed, was returned, or is held up. */
+export function Notices({ steps }: { steps: Steps }): ReactNode {
+  const wording = useLanguage();
+  const { t } = wording;
+  const view = useTask();
+  const standing = standingOf(view, wording);
+  const hold = activeHold(view.file);
+  const checkOut = {
+    label: t('step.check_out'),
+    icon: stepIcons.check_out,
+    busy: steps.next.busy,
+    onPress: () => steps.take({ kind: 'check_out' }),
+  };
+  return (
+    <>
+      {standing && <Banner {...standing} />}
+      {hold && (
+        <Banner
+          tone="caution"
+          icon={CirclePause}
+          title={t('hold.title')}
+          detail={lines(t(`holdReason.${hold.reason}`), hold.note)}
+          action={isOnSite(view.file) ? checkOut : undefined}
+        />
+      )}
+    </>
+  );
+}

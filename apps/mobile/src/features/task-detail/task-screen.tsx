@@ -1,0 +1,85 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useDeferredValue, type ReactNode } from 'react';
+import { Button, IconButton, Screen } from '../../design';
+import { useLanguage } from '../../hooks';
+import type { ScreenProps } from '../../navigation/routes';
+import { ElevatorSummary } from '../elevator/elevator-rows';
+import { EmergencyPanel } from '../emergency/emergency-panel';
+import { SyncStrips } from '../sync/sync-strips';
+import { useSteps } from '../visit/steps';
+import { useEditable, useTaskId, useTaskValue } from '../visit/task-scope';
+import { Extras } from './extras';
+import { useNeighbours } from './neighbours';
+import { Notices } from './notices';
+import { ClientFacts, Site } from './site';
+import { StepList } from './step-list';
+import { WorkNote } from './work-note';
+
+/** Inside a `TaskScope`, it fills a screen of its own or the pane beside a list. */
+export function TaskDetail({ onSwitch }: { onSwitch: (taskId: string) => void }): ReactNode {
+  const { t, format } = useLanguage();
+  const steps = useSteps();
+  const editable = useEditable();
+  const { previousId, nextId, firstOpenId } = useNeighbours(useTaskId());
+  const { name, scheduledAt, visitType } = useTaskValue(({ file: { client, scheduledAt, visitType } }) => ({
+    name: client.name,
+    scheduledAt,
+    visitType,
+  }));
+  // What lies below the first screenful is drawn a moment later, so that the task opens at once.
+  const opened = useDeferredValue(true, false);
+  const onward = firstOpenId !== undefined && {
+    label: t('visit.next'),
+    icon: ArrowRight,
+    onPress: () => onSwitch(firstOpenId),
+  };
+  const main = editable ? steps.next : onward;
+
+  return (
+    <Screen
+      title={name}
+      subtitle={format.dateTime(scheduledAt)}
+      actions={
+        (previousId ?? nextId) !== undefined && (
+          <>
+            <IconButton
+              icon={ChevronUp}
+              color="indicator"
+              label={t('visit.previous')}
+              disabled={!previousId}
+              onPress={() => previousId && onSwitch(previousId)}
+            />
+            <IconButton
+              icon={ChevronDown}
+              color="indicator"
+              label={t('visit.next')}
+              disabled={!nextId}
+              onPress={() => nextId && onSwitch(nextId)}
+            />
+          </>
+        )
+      }
+      top={<SyncStrips />}
+      footer={main && <Button kind="main" {...main} />}
+    >
+      <Notices steps={steps} />
+      {visitType === 'emergency' && <EmergencyPanel />}
+      <Site />
+      <StepList steps={steps} />
+      {opened && (
+        <>
+          <ElevatorSummary />
+          <WorkNote />
+          {editable && <Extras />}
+          <ClientFacts />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function TaskScreen({ navigation }: ScreenProps<'Task'>): ReactNode {
+  return <TaskDetail onSwitch={(taskId) => navigation.setParams({ taskId })} />;
+}

@@ -1,0 +1,127 @@
+import {
+  activeHold,
+  awaitsAcknowledgement,
+  isFrozen,
+  latestVisit,
+  leftOutOfService,
+  missingForSubmit,
+  openFindings,
+  subjectOf,
+  templateOf,
+  type ChecklistItem,
+  type Elevator,
+  type TaskFile,
+  type WorkPhase,
+} from '@emt/domain';
+
+export type Step =
+  | { kind: 'acknowledge' | 'check_in' | 'start' | 'scan' | WorkPhase | 'check_out' | 'report' }
+  | { kind: 'checklist'; elevatorId?: string; itemKey?: string };
+
+export interface ElevatorProgress extends Pick<Elevator, 'id' | 'label' | 'model'> {
+  verified: boolean;
+  /** The required items that have no answer, in the checklist's order. */
+  missingKeys: string[];
+  openFindings: number;
+  unsafe: boolean;
+  outOfService: boolean;
+}
+
+interface Progress {
+  items: ChecklistItem[];
+  /** How many answers each elevator needs. */
+  required: number;
+  elevators: ElevatorProgress[];
+  missingPhases: WorkPhase[];
+}
+
+function measure(file: TaskFile): Progress {
+  const subject = subjectOf(file);
+  const items = templateOf(file, subject.templateVersion)?.items ?? [];
+  const byId = new Map(
+    subject.elevators.map((elevator): [string, ElevatorProgress] => [
+      elevator.id,
+      {
+        ...elevator,
+        verified: true,
+        missingKeys: [],
+        openFindings: 0,
+        unsafe: false,
+        outOfService: leftOutOfService(file, elevator.id),
+      },
+    ]),
+  );
+  const missingPhases: WorkPhase[] = [];
+  for (const missing of isFrozen(file) ? [] : missingForSubmit(file)) {
+    const elevator = 'elevatorId' in missing ? byId.get(missing.elevatorId) : undefined;
+    if (missing.kind === 'media') missingPhases.push(missing.phase);
+    else if (missing.kind === 'answer') elevator?.missingKeys.push(missing.itemKey);
+    else if (elevator) elevator.verified = false;
+  }
+  for (const { elevatorId, severity } of openFindings(file)) {
+    const elevator = byId.get(elevatorId);
+    if (!elevator) continue;
+    elevator.openFindings += 1;
+    elevator.unsafe ||= severity === 'unsafe';
+  }
+  return {
+    items,
+    required: items.filter((item) => item.required).length,
+    elevators: [...byId.values()],
+    missingPhases,
+  };
+}
+
+/** A file keeps its identity until it changes, so a tap works a thing out once however many parts of a screen ask. */
+export function oncePerFile<Value>(compute: (file: TaskFile) => Value): (file: TaskFile) => Value {
+  const known = new WeakMap<TaskFile, Value>();
+  return (file) => {
+    const value = known.get(file) ?? compute(file);
+    known.set(file, value);
+    return value;
+  };
+}
+
+/** What the submission rule still asks for, arranged by elevator. */
+export const progressOf = oncePerFile(measure);
+
+export const elevatorProgress = (file: TaskFile, elevatorId: string | null): ElevatorProgress | undefined =>
+  progressOf(file).elevators.find(({ id }) => id === elevatorId);
+
+/** A task with one elevator never asks which. */
+export function soleElevatorId(file: TaskFile): string | undefined {
+  const { elevators } = progressOf(file);
+  return elevators.length === 1 ? elevators[0]?.id : undefined;
+}
+
+export const isUnfinished = (elevator: ElevatorProgress): boolean => elevator.missingKeys.length > 0;
+
+export const isOnSite = (file: TaskFile): boolean => latestVisit(file)?.departAt === null;
+
+/** The next scan, picture or checklist. A scanned elevator is finished before the walk to another. */
+export function nextWork(file: TaskFile, atElevatorId: string | null = null): Step | null {
+  const { elevators, missingPhases } = progressOf(file);
+  const begun = new Set(elevators.filter((each) => each.verified && isUnfinished(each)).map(({ id }) => id));
+  const elevatorId = [...file.scans.map((scan) => scan.elevatorId), atElevatorId].findLast(
+    (id) => id !== null && begun.has(id),
+  );
+  const unscanned = elevators.filter((each) => !each.verified).length;
+
+  if (unscanned > 0 && unscanned === elevators.length) return { kind: 'scan' };
+  if (missingPhases.includes('before')) return { kind: 'before' };
+  if (elevatorId) return { kind: 'checklist', elevatorId };
+  if (unscanned > 0) return { kind: 'scan' };
+  return missingPhases.includes('after') ? { kind: 'after' } : null;
+}
+
+/** What the large button does, for the assignee of a task that is not yet submitted. */
+export function nextStep(file: TaskFile): Step {
+  if (awaitsAcknowledgement(file)) return { kind: 'acknowledge' };
+  const work = nextWork(file);
+  const onSite = isOnSite(file);
+  // Answers are paperwork, which can be put right without another trip.
+  const needsTrip = activeHold(file) !== undefined || (work !== null && work.kind !== 'checklist');
+  if (!latestVisit(file) || (!onSite && needsTrip)) return { kind: 'check_in' };
+  if (file.status === 'assigned') return { kind: 'start' };
+  return work ?? { kind: onSite ? 'check_out' : 'report' };
+}

@@ -1,0 +1,101 @@
+import { StackActions, useRoute } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Play from 'lucide-react-native/icons/play';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type { Action, Glyph } from '../../design';
+import { useClient, useCommand, useLanguage } from '../../hooks';
+import { useAppNavigation, type VisitRoutes } from '../../navigation/routes';
+import { usePresence } from './presence';
+import { nextStep, soleElevatorId, type Step } from './progress';
+import { useTaskId, useTaskValue } from './task-scope';
+
+export const stepIcons: Record<Step['kind'], Glyph> = {
+  acknowledge: BellRing,
+  check_in: LogIn,
+  start: Play,
+  scan: QrCode,
+  before: Camera,
+  checklist: ListChecks,
+  after: Camera,
+  check_out: LogOut,
+  report: FileText,
+};
+
+const stepScreens: readonly string[] = ['Scan', 'Checklist', 'Media'] satisfies (keyof VisitRoutes)[];
+
+type Open = <Name extends keyof VisitRoutes>(name: Name, params: VisitRoutes[Name]) => void;
+
+/** One step's screen gives way to the next, so Back always leads to where the run of steps began. */
+function useOpenStep(): Open {
+  const navigation = useAppNavigation();
+  const route = useRoute();
+  return (name, params) => {
+    if (!navigation.isFocused()) return;
+    const isBeneath = navigation.getState().routes.at(-2)?.name === name;
+    const giveWay = isBeneath ? 'popTo' : 'replace';
+    navigation.dispatch(StackActions[stepScreens.includes(route.name) ? giveWay : 'push'](name, params));
+  };
+}
+
+export interface Steps {
+  /** Does a step that takes one tap, or opens the screen of one that takes more. */
+  take: (step: Step) => unknown;
+  /** The next step, for the large button. */
+  next: Action;
+}
+
+export function useSteps(): Steps {
+  const { work } = useClient();
+  const { t } = useLanguage();
+  const taskId = useTaskId();
+  const open = useOpenStep();
+  const move = usePresence();
+  const [saving, locating] = [useCommand(), useCommand()];
+  const next = useTaskValue(({ file }) => nextStep(file));
+  const soleId = useTaskValue(({ file }) => soleElevatorId(file));
+
+  async function take(step: Step): Promise<void> {
+    switch (step.kind) {
+      case 'acknowledge':
+        await saving.run(() => work.record(taskId, 'milestone', { kind: 'acknowledged' }));
+        break;
+      case 'start':
+        await saving.run(() => work.changeStatus(taskId, 'start'));
+        break;
+      case 'check_in':
+      case 'check_out':
+        await locating.run(() => move(step.kind === 'check_in' ? 'checkIn' : 'checkOut'));
+        break;
+      case 'scan':
+        open('Scan', { taskId });
+        break;
+      case 'before':
+      case 'after':
+        open('Media', { taskId, phase: step.kind });
+        break;
+      case 'checklist': {
+        const { elevatorId = soleId, itemKey } = step;
+        if (elevatorId === undefined) open('Elevators', { taskId, opens: 'Checklist' });
+        else open('Checklist', { taskId, elevatorId, itemKey });
+        break;
+      }
+      case 'report':
+        open('Report', { taskId });
+    }
+  }
+
+  return {
+    take,
+    next: {
+      label: t(locating.busy ? 'step.locating' : `step.${next.kind}`),
+      icon: stepIcons[next.kind],
+      busy: saving.busy || locating.busy,
+      onPress: () => take(next),
+    },
+  };
+}

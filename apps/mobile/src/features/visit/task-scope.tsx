@@ -1,0 +1,106 @@
+import type { Live, TaskView } from '@emt/client';
+import { checkEditable, latestVisit } from '@emt/domain';
+import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
+import Ban from 'lucide-react-native/icons/ban';
+import { createContext, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { EmptyState, Screen } from '../../design';
+import { describeFailure, useClient, useLanguage, useLive, valueOf } from '../../hooks';
+import { useProvided } from '../../hooks/services';
+import { useAppNavigation } from '../../navigation/routes';
+import { OnceRead } from '../sync/once-read';
+
+const TaskContext = createContext<{ taskId: string; view: Live<TaskView>; onPhone: boolean } | null>(null);
+
+/** Stands still while its screen is covered, so that a tap on the screen above draws nothing down here. */
+function whileFocused(
+  live: Live<TaskView | undefined>,
+  first: TaskView,
+  navigation: ReturnType<typeof useAppNavigation>,
+): Live<TaskView> {
+  let held = first;
+  return {
+    get: () => (held = (navigation.isFocused() ? live.get() : undefined) ?? held),
+    subscribe(listener) {
+      const stops = [live.subscribe(listener), navigation.addListener('focus', listener)];
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}
+
+/** Gives a screen its task: from the phone if it is there, otherwise from the gateway, to be read only. */
+export function TaskScope({ taskId, children }: { taskId: string; children: ReactNode }): ReactNode {
+  const client = useClient();
+  const { t } = useLanguage();
+  const navigation = useAppNavigation();
+  const live = client.task(taskId);
+  const onPhone = useSyncExternalStore(live.subscribe, () => live.get() !== undefined);
+  const stub = useLive(client.stubs).find((each) => each.taskId === taskId);
+  const read = useQuery({
+    queryKey: ['task', taskId],
+    queryFn: () => valueOf(client.online.readTask(taskId)),
+    enabled: !onPhone && !stub,
+  });
+  const fetched = stub ? undefined : read.data;
+  const scope = useMemo(() => {
+    const first = live.get() ?? fetched;
+    return first && { taskId, onPhone, view: whileFocused(live, first, navigation) };
+  }, [taskId, onPhone, live, fetched, navigation]);
+
+  if (scope)
+    return (
+      <TaskContext key={taskId} value={scope}>
+        {children}
+      </TaskContext>
+    );
+  return (
+    <Screen title={stub?.clientName ?? t('visit.task')}>
+      {stub ? (
+        <EmptyState
+          icon={Ban}
+          tone="caution"
+          title={describeFailure(t, stub.reason).title}
+          detail={t('stub.detail')}
+        />
+      ) : (
+        <OnceRead read={read} />
+      )}
+    </Screen>
+  );
+}
+
+export const useTaskId = (): string => useProvided(TaskContext).taskId;
+
+/** Draws its component again at every change to the task. */
+export const useTask = (): TaskView => useLive(useProvided(TaskContext).view);
+
+type Select<Value> = (view: TaskView) => Value;
+
+function createSelector<Value>(): (view: TaskView, select: Select<Value>) => Value {
+  let last: { view: TaskView; select: Select<Value>; value: Value } | undefined;
+  return (view, select) => {
+    if (last?.view !== view || last.select !== select)
+      last = { view, select, value: replaceEqualDeep(last?.value, select(view)) };
+    return last.value;
+  };
+}
+
+/** Draws its component again only when the selected data differs, though a sync renews every object in the file. */
+export function useTaskValue<Value>(select: Select<Value>): Value {
+  const { view } = useProvided(TaskContext);
+  const [selector] = useState(createSelector<Value>);
+  return useSyncExternalStore(view.subscribe, () => selector(view.get(), select));
+}
+
+export function useEditable(): boolean {
+  const { onPhone } = useProvided(TaskContext);
+  return useTaskValue(({ file, actor }) => onPhone && !checkEditable(file, actor));
+}
+
+/** Why no evidence can be added now, or null if it can. Evidence follows a check-in. */
+export function useWorkBarred(): string | null {
+  const { t } = useLanguage();
+  const editable = useEditable();
+  const arrived = useTaskValue(({ file }) => latestVisit(file) !== undefined);
+  if (!editable) return t('visit.readOnly');
+  return arrived ? null : t('failure.check_in_required');
+}
