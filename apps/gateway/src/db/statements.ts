@@ -43,11 +43,14 @@ export function insertRows(table: string, rows: readonly object[], key?: readonl
   return [sql`${sql.raw(insert)} from ${rowsOf(table, rows)} ${sql.raw(onConflict)}`];
 }
 
-/** Runs independent writes as one statement, in one round trip. None sees another's effect. */
-export async function writeTogether(db: Db, statements: readonly Statement[]): Promise<void> {
-  if (statements.length === 0) return;
+/** Independent writes as one statement, for one round trip. None sees another's effect. */
+export function together(statements: readonly Statement[]): Statement {
   const steps = statements.map((statement, index) => sql`${sql.raw(`step${index}`)} as (${statement})`);
-  await sql`with ${sql.join(steps)} select`.execute(db);
+  return sql`with ${sql.join(steps)} select`;
+}
+
+export async function writeTogether(db: Db, statements: readonly Statement[]): Promise<void> {
+  if (statements.length > 0) await together(statements).execute(db);
 }
 
 /** The result of a query that always gives one row. */

@@ -1,12 +1,5 @@
 import { hash } from 'node:crypto';
-import {
-  buildReport,
-  type Company,
-  type Employee,
-  type Report,
-  type ReportMedia,
-  type TaskFile,
-} from '@emt/domain';
+import { buildReport, type Report, type Employee, type ReportMedia, type TaskFile } from '@emt/domain';
 import type { Tables } from '../db/tables';
 
 const fingerprintOf = (content: string): string => hash('sha256', content);
@@ -14,7 +7,7 @@ const fingerprintOf = (content: string): string => hash('sha256', content);
 /** Fixes a newly approved report as text. It holds the hashes of the files received, so the fingerprint covers them. */
 export function seal(
   file: TaskFile,
-  company: Company,
+  company: Report['company'],
   approver: Pick<Employee, 'id' | 'name'>,
 ): Tables['sealedReports'] {
   const content = JSON.stringify(buildReport({ ...file, people: [...file.people, approver] }, company));

@@ -3,6 +3,7 @@ import {
   parseEntry,
   uuid,
   type Actor,
+  type Employee,
   type Entry,
   type Outcome,
   type Refusal,
@@ -11,7 +12,6 @@ import {
 } from '@emt/domain';
 import { sql } from 'kysely';
 import * as z from 'zod';
-import type { Caller } from '../accounts/sessions';
 import type { Db } from '../db/connection';
 import { onlyRow } from '../db/statements';
 import { taskFileJson, taskFileJsonWithoutHistory } from '../tasks/file-query';
@@ -49,7 +49,7 @@ export interface Standing {
 export async function lockAndRead(
   db: Db,
   templates: Templates,
-  { employee }: Caller,
+  employee: Employee,
   batch: Received[],
 ): Promise<Standing> {
   const entries = batch.flatMap(({ entry }) => (entry.ok ? entry.value : []));

@@ -1,4 +1,4 @@
-import { buildReport, pastVisitsOf, type Company } from '@emt/domain';
+import { buildReport, pastVisitsOf, type Report } from '@emt/domain';
 import { sql } from 'kysely';
 import { insertRows, type Statement } from '../db/statements';
 import type { TaskUpdate } from './judge';
@@ -6,7 +6,7 @@ import type { TaskUpdate } from './judge';
 const submittedOrReturned = ({ before, file }: TaskUpdate): boolean => before.frozen !== file.frozen;
 
 /** A visit joins its elevators' history when it is submitted, since a call-back may come before the approval does. */
-export function pastVisitWrites(updates: readonly TaskUpdate[], company: Company): Statement[] {
+export function pastVisitWrites(updates: readonly TaskUpdate[], company: Report['company']): Statement[] {
   const moved = updates.filter(submittedOrReturned);
   const visits = moved
     .flatMap(({ file }) => (file.frozen ? pastVisitsOf(buildReport(file, company)) : []))

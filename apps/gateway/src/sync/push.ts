@@ -1,9 +1,9 @@
-import type { EntryResult } from '@emt/domain';
+import type { EntryResult, Report } from '@emt/domain';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db } from '../db/connection';
 import type { Queries } from '../db/database';
-import { insertRows, writeTogether } from '../db/statements';
+import { insertRows, writeTogether, type Statement } from '../db/statements';
 import { eventWrites } from '../erp/events/writes';
 import { seal } from '../reports/seal';
 import { lockAndRead, receive } from './batch';
@@ -11,37 +11,32 @@ import { historyRenewals, pastVisitWrites } from './history-writes';
 import { judge, type Judgement } from './judge';
 import { recordWrites } from './record-writes';
 
-type Needs = Pick<
-  Context,
-  'alerts' | 'clock' | 'company' | 'settings' | 'templates' | 'volume' | 'metrics' | 'log'
->;
+type Needs = Pick<Context, 'alerts' | 'clock' | 'company' | 'templates' | 'volume' | 'metrics' | 'log'>;
 
 /** Phones keep their copies for a week. Outside this time after a restore, nobody can silence an alert by `resent`. */
 const resendWindowMs = 14 * 24 * 60 * 60 * 1000;
 
-async function write(
-  { alerts, company }: Needs,
-  db: Db,
-  { employee, deviceId }: Caller,
+/** The rows that a batch leaves, apart from its alerts. */
+export function batchWrites(
   { updates, audit }: Judgement,
+  { employee, deviceId }: Pick<Caller, 'employee' | 'deviceId'>,
+  company: Report['company'],
   now: Date,
-): Promise<void> {
+): Statement[] {
   const seals = updates
     .filter(({ before, file }) => file.status === 'completed' && before.status !== 'completed')
     .map(({ file }) => seal(file, company, employee));
-  await writeTogether(db, [
+  const receivedAt = now.toISOString();
+  return [
     ...recordWrites(updates, now),
     ...pastVisitWrites(updates, company),
     ...insertRows('sealedReports', seals),
     ...eventWrites(updates, seals, now),
     ...insertRows(
       'outboxEntries',
-      audit.map((verdict) => ({ ...verdict, employeeId: employee.id, deviceId, receivedAt: now })),
+      audit.map((verdict) => ({ ...verdict, employeeId: employee.id, deviceId, receivedAt })),
     ),
-  ]);
-  await alerts.queueNews(db, updates, now);
-  // Last, because people at one site share this row, and it stays locked until the commit.
-  await writeTogether(db, historyRenewals(updates));
+  ];
 }
 
 /** Takes a batch in one transaction: its changes, its verdicts and all that follows from them commit together. */
@@ -59,8 +54,11 @@ export async function push(
   };
 
   const { results, updates, audit } = await database.transaction(async (db) => {
-    const judgement = judge(batch, await lockAndRead(db, needs.templates, caller, batch), facts);
-    await write(needs, db, caller, judgement, now);
+    const judgement = judge(batch, await lockAndRead(db, needs.templates, caller.employee, batch), facts);
+    await writeTogether(db, batchWrites(judgement, caller, needs.company, now));
+    await needs.alerts.queueNews(db, judgement.updates, now);
+    // Last, because people at one site share this row, and it stays locked until the commit.
+    await writeTogether(db, historyRenewals(judgement.updates));
     return judgement;
   });
 
