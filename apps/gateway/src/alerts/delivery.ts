@@ -17,7 +17,8 @@ export interface Alert extends Pick<Delivery, 'kind' | 'statusChangeId'> {
 }
 
 export interface Addressee extends Pick<Delivery, 'audience' | 'recipient'> {
-  employeeId: string | null;
+  /** Who is meant, whatever their number becomes: a client's or an employee's id, or management's number itself. */
+  partyId: string;
   language: Language;
 }
 

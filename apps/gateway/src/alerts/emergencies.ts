@@ -55,7 +55,7 @@ export async function announceEmergencies(
   const deliveries = files.flatMap((file) =>
     addressed(
       alertOf(file, 'emergency'),
-      reachable.filter(({ employeeId }) => employeeId === file.assigneeId),
+      reachable.filter(({ partyId }) => partyId === file.assigneeId),
     ),
   );
   await enqueue(db, deliveries, now);

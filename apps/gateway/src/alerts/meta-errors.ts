@@ -26,5 +26,5 @@ function causeOf(code: number | null): Failure['cause'] {
 export const failureOf = (code: number | null): Failure => ({ cause: causeOf(code), metaCode: code });
 
 /** A code that is not known here gets the benefit of the doubt. */
-export const canNeverGo = ({ metaCode }: Failure): boolean =>
-  metaCode !== null && (unreachable.includes(metaCode) || rejected.includes(metaCode));
+export const canNeverGo = ({ cause, metaCode }: Failure): boolean =>
+  cause === 'unreachable' || (metaCode !== null && rejected.includes(metaCode));

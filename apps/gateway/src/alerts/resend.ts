@@ -9,23 +9,21 @@ import { assignees, clientAt, management, supervisorsOf } from './audiences';
 import type { Addressee } from './delivery';
 import { waking } from './queue';
 
-/** The usual cure for a failure is a corrected number, and whoever has opted out since must hear nothing more. */
-async function addresseeToday(
+async function audienceToday(
   settings: Settings,
   db: Db,
   file: TaskFileData,
-  { audience, employeeId, recipient }: Addressee,
-): Promise<Addressee | undefined> {
-  const samePerson = (each: Addressee): boolean => each.employeeId === employeeId;
+  audience: Addressee['audience'],
+): Promise<Addressee[]> {
   switch (audience) {
     case 'management':
-      return management(settings).find((each) => each.recipient === recipient);
+      return management(settings);
     case 'client':
-      return clientAt(file.client, settings)[0];
+      return clientAt(file.client, settings);
     case 'assignee':
-      return (await assignees(db, [file.assigneeId])).find(samePerson);
+      return assignees(db, [file.assigneeId]);
     case 'supervisor':
-      return (await supervisorsOf(db, file.assigneeId)).find(samePerson);
+      return supervisorsOf(db, file.assigneeId);
   }
 }
 
@@ -38,7 +36,7 @@ export async function resend(
   now: Date,
 ): Promise<Refusal | null> {
   const { rows } = await sql<Addressee & Pick<Delivery, 'state'> & { taskId: string }>`
-    select task_id, state, audience, employee_id, recipient, language from deliveries where id = ${id}`.execute(
+    select task_id, state, audience, party_id, recipient, language from deliveries where id = ${id}`.execute(
     db,
   );
   const [delivery] = rows;
@@ -47,7 +45,9 @@ export async function resend(
   if (!file) return refuse('not_found');
   if (delivery.state !== 'failed') return null;
 
-  const addressee = await addresseeToday(settings, db, file, delivery);
+  // The usual cure for a failure is a corrected number, and whoever has opted out since must hear nothing more.
+  const audience = await audienceToday(settings, db, file, delivery.audience);
+  const addressee = audience.find(({ partyId }) => partyId === delivery.partyId);
   if (!addressee) return refuse('version_conflict', 'This recipient no longer gets alerts about this task.');
   const change = waking(sql`
     update deliveries set

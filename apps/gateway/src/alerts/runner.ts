@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { workJobs } from './jobs';
 import { createSender, type SenderNeeds } from './sender';
@@ -52,14 +53,18 @@ export function createRunner(needs: SenderNeeds): Runner {
     },
 
     async sendDue() {
-      while ((await sender.beginDue()) > 0) await sender.finished();
+      do {
+        roused = new AbortController();
+        await sender.beginDue();
+        if (!roused.signal.aborted && sender.underWay().length > 0) await once(roused.signal, 'abort');
+      } while (roused.signal.aborted);
     },
 
     async stop() {
       stopping.abort();
       rouse();
       await looping;
-      await sender.finished();
+      await Promise.all(sender.underWay());
       await Promise.race([working, sleep(workerGraceMs, undefined, { ref: false })]);
     },
   };

@@ -3,12 +3,13 @@ import type { Context } from '../context';
 import type { Db } from '../db/connection';
 import { DatabaseUnavailable } from '../db/database';
 import { attachPdf, takeUnprinted } from './attachments';
+import type { Failure } from './delivery';
 import { escalateDue } from './emergencies';
 import { messageOf } from './message';
 import { failureOf, pauseMsFor, recipientThrottled } from './meta-errors';
 import { expireOverdue, recordFailure, recordSent } from './outcomes';
 import type { Enqueue } from './queue';
-import { endTurn, takeTurns, type Turn } from './turns';
+import { endTurn, takeTurns, type Spent, type Turn } from './turns';
 import type { WhatsApp } from './whatsapp';
 
 export type SenderNeeds = Pick<Context, 'clock' | 'database' | 'log' | 'reports' | 'settings'> & {
@@ -19,12 +20,13 @@ export type SenderNeeds = Pick<Context, 'clock' | 'database' | 'log' | 'reports'
 export interface Sender {
   /** Begins what is due, as far as there is room. Gives the number of messages and PDFs begun, without awaiting them. */
   beginDue: () => Promise<number>;
-  /** Settles when all that has begun is over. */
-  finished: () => Promise<unknown>;
+  /** What has begun and is not over yet. None of these rejects. */
+  underWay: () => Promise<void>[];
 }
 
 const messagesAtOnce = 16;
 const recordAgainMs = 250;
+const withdrawn: Failure = { cause: 'unreachable', metaCode: null };
 
 /** `onFinish` is called whenever a message or a PDF is over, since another may then be due. */
 export function createSender(needs: SenderNeeds, stopping: AbortSignal, onFinish: () => void): Sender {
@@ -49,7 +51,8 @@ export function createSender(needs: SenderNeeds, stopping: AbortSignal, onFinish
   async function persist(write: (db: Db) => Promise<void>): Promise<void> {
     for (;;) {
       try {
-        return await database.transaction(write);
+        await database.transaction(write);
+        return;
       } catch (error) {
         if (!(error instanceof DatabaseUnavailable) || stopping.aborted) throw error;
         await sleep(recordAgainMs);
@@ -58,30 +61,32 @@ export function createSender(needs: SenderNeeds, stopping: AbortSignal, onFinish
   }
 
   /** One at a time, so that a burst of replies takes one connection from the pool that requests use. */
-  function record(write: (db: Db) => Promise<void>): Promise<void> {
-    const recorded = recording.then(() => persist(write));
+  function record(turn: Turn, spent: Spent, writeOutcome?: (db: Db) => Promise<void>): Promise<void> {
+    const recorded = recording.then(() =>
+      persist(async (db) => {
+        await writeOutcome?.(db);
+        await endTurn(db, turn, spent, now());
+      }),
+    );
     recording = Promise.allSettled([recorded]);
     return recorded;
   }
 
   async function send(turn: Turn): Promise<void> {
     const { delivery } = turn;
-    if (!delivery) return record((db) => endTurn(db, turn, 'nothing', now()));
+    if (!delivery) return record(turn, 'nothing');
+    if (!delivery.stillAddressed)
+      return record(turn, 'nothing', (db) => recordFailure(db, delivery, withdrawn, now()));
+
     const reply = await whatsapp.send(messageOf(delivery, settings.COMPANY_TIME_ZONE));
-    if (!reply.ok) {
-      log.warn({ deliveryId: delivery.id, metaCode: reply.code }, 'WhatsApp did not take a message');
-      if (reply.code === recipientThrottled) return record((db) => endTurn(db, turn, 'all', now()));
-      const pauseMs = pauseMsFor(reply.code);
-      if (pauseMs) {
-        pausedUntilMs = Math.max(pausedUntilMs, clock.nowMs() + pauseMs);
-        return record((db) => endTurn(db, turn, 'nothing', now()));
-      }
-    }
-    return record(async (db) => {
-      if (reply.ok) await recordSent(db, delivery, reply.id, now());
-      else await recordFailure(db, delivery, failureOf(reply.code), now());
-      await endTurn(db, turn, 'one', now());
-    });
+    if (reply.ok) return record(turn, 'one', (db) => recordSent(db, delivery, reply.id, now()));
+    log.warn({ deliveryId: delivery.id, metaCode: reply.code }, 'WhatsApp did not take a message');
+    if (reply.code === recipientThrottled) return record(turn, 'all');
+    const pauseMs = pauseMsFor(reply.code);
+    if (!pauseMs)
+      return record(turn, 'one', (db) => recordFailure(db, delivery, failureOf(reply.code), now()));
+    pausedUntilMs = Math.max(pausedUntilMs, clock.nowMs() + pauseMs);
+    return record(turn, 'nothing');
   }
 
   return {
@@ -92,7 +97,7 @@ export function createSender(needs: SenderNeeds, stopping: AbortSignal, onFinish
       while (!stopping.aborted && (await expireOverdue(needs, now())));
 
       const room = clock.nowMs() < pausedUntilMs ? 0 : messagesAtOnce - sending.size;
-      const turns = room > 0 ? await database.run((db) => takeTurns(db, room, now())) : [];
+      const turns = room > 0 ? await database.run((db) => takeTurns(settings, db, room, now())) : [];
       for (const turn of turns) track(sending, send(turn));
 
       const report = printing.size === 0 && (await database.run((db) => takeUnprinted(db, now())));
@@ -100,6 +105,6 @@ export function createSender(needs: SenderNeeds, stopping: AbortSignal, onFinish
       return turns.length + (report ? 1 : 0);
     },
 
-    finished: () => Promise.all([...sending, ...printing]),
+    underWay: () => [...sending, ...printing],
   };
 }

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import type { Db } from '../db/connection';
 import type { Statement } from '../db/statements';
+import type { Settings } from '../settings';
+import { stillAddressed } from './audiences';
 import type { QueuedDelivery } from './delivery';
 import { timeoutsMs } from './whatsapp';
 
@@ -17,7 +19,7 @@ export interface Turn {
   lease: string;
   repaidAt: Date;
   /** Null if what was due has been settled some other way. */
-  delivery: QueuedDelivery | null;
+  delivery: (QueuedDelivery & { stillAddressed: boolean }) | null;
 }
 
 /** What goes next to the row of `recipients` at hand. One that awaits a retry holds back only its own task's. */
@@ -43,7 +45,7 @@ async function admitWakeups(db: Db, now: Date): Promise<void> {
 }
 
 /** Leases up to `count` of the recipients who are due: those with something urgent first, then the longest waiting. */
-export async function takeTurns(db: Db, count: number, now: Date): Promise<Turn[]> {
+export async function takeTurns(settings: Settings, db: Db, count: number, now: Date): Promise<Turn[]> {
   await admitWakeups(db, now);
   const until = new Date(now.getTime() + leaseMs);
   const { rows } = await sql<Turn>`
@@ -53,7 +55,8 @@ export async function takeTurns(db: Db, count: number, now: Date): Promise<Turn[
       order by urgent desc, due_at limit ${count} for no key update skip locked))
     returning recipient, lease, repaid_at, (
       select to_json(delivery) from (
-        select id, task_id as "taskId", kind, facts, recipient, language, document, tries, resends
+        select id, task_id as "taskId", kind, facts, recipient, language, document, tries, resends,
+          ${stillAddressed(settings)} as "stillAddressed"
         from (${nextDelivery(now)}) next) delivery) as delivery`.execute(db);
   return rows;
 }

@@ -10,7 +10,7 @@ create table deliveries (
   status_change_id uuid check ((status_change_id is not null) = (kind in ('status', 'report'))),
   facts json not null,
   audience text not null check (audience in ('management', 'client', 'assignee', 'supervisor')),
-  employee_id text collate "C" references employees,
+  party_id text collate "C" not null,
   recipient text collate "C" not null,
   language language not null,
   -- A report's PDF, once Meta holds it.
