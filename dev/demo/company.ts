@@ -26,8 +26,12 @@ export const people = {
   fahad: person('1002', 'فهد القحطاني', 'ar', salma),
   rafiq: person('1003', 'Rafiqul Islam', 'bn', salma),
   unni: person('1004', 'Unni Nair', 'ml', salma),
+  omar: person('1005', 'Omar Siddiqui', 'en', salma),
   salma,
 };
+
+/** The accounts to try. Omar's stays bound to a phone of his own, so that the supervisor has one to look at. */
+export const accounts: Person[] = Object.values(people).filter((each) => each !== people.omar);
 
 export interface Site extends ClientSite {
   elevators: Elevator[];

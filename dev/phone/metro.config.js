@@ -1,0 +1,7 @@
+const app = require('@emt/mobile/metro.config');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts = app.resolver.assetExts;
+
+module.exports = config;
