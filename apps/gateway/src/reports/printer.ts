@@ -1,12 +1,17 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { constants, getPriority, setPriority } from 'node:os';
+import { getPriority, setPriority } from 'node:os';
 import { pathToFileURL } from 'node:url';
 import { refuse, type Outcome } from '@emt/domain';
 import type { Job, PressReply, Printed } from './job';
 
 const loader = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+
+/** On a core that both want, the API gets three quarters. Any lower, and a busy hour would starve the press. */
+const niceness = 5;
+const timeoutMs = 60_000;
+const idleMs = 15 * 60_000;
 
 export interface Printer {
   /** Refuses at once when the queue is full, and rejects if the job fails, crashes the press or outlasts its time. */
@@ -27,7 +32,7 @@ function startPress(entry: URL): Press {
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   // On Linux each thread has its own priority, so it is lowered before the press has started any.
-  if (child.pid) setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+  if (child.pid) setPriority(child.pid, Math.max(getPriority(), niceness));
   return { child, ended: new Promise((resolve) => child.on('exit', resolve).on('error', resolve)) };
 }
 
@@ -35,8 +40,6 @@ function startPress(entry: URL): Press {
 export function createPrinter({
   entry = new URL('press/main.ts', import.meta.url),
   maxJobs = 32,
-  timeoutMs = 60_000,
-  idleMs = 15 * 60_000,
 } = {}): Printer {
   let press: Press | undefined;
   let queue: Promise<unknown> = Promise.resolve();

@@ -50,7 +50,7 @@ export const pdfReport = {
   },
   'pdfReport.after': {
     en: 'after {{duration}}',
-    ar: 'بعد {{duration}}',
+    ar: '{{duration}} من البلاغ',
     bn: '{{duration}} পরে',
     ml: '{{duration}} കഴിഞ്ഞ്',
   },

@@ -3,8 +3,9 @@
 #import "parts.typ": *
 
 #let list = data.checklist
-
-#let unit-number(index) = tag("indicator", numeral(index + 1))
+#let is-dense = list.elevators.len() > 5
+// Malayalam's labels wrap, and a routine round should still fit one page.
+#let padding = if data.language == "ml" { 3.2pt } else { 3.8pt }
 
 #let note-mark(index) = text(fill: petrol, "[" + numeral(index + 1) + "]")
 
@@ -25,12 +26,7 @@
   if index == none { name(string) } else { note-mark(index) }
 }
 
-#let answer(cell, notes) = {
-  if cell == none { dash }
-  else if not cell.healthy { unhealthy-cell(cell.text) }
-  else if cell.isTyped { worded(cell.text, notes) }
-  else { cell.text }
-}
+#let answer(cell, notes) = if cell != none and cell.isTyped { worded(cell.text, notes) } else { result-cell(cell) }
 
 #let sheet(rows, heads, width, notes) = {
   let cells = ()
@@ -46,7 +42,7 @@
     }
     cells.push({
       name(row.label)
-      if row.range != none { "  " + box(quiet(size: 7pt, row.range)) }
+      if row.range != none { "  " + box(quiet(size: 0.88em, row.range)) }
     })
     cells += row.cells.map(cell => answer(cell, notes))
   }
@@ -55,7 +51,7 @@
     (list.check, ..heads),
     columns: (1fr,) + (width,) * heads.len(),
     align: (x, _) => horizon + if x == 0 { start } else { center },
-    inset: (x, _) => (x: if x == 0 { 4pt } else { 1pt }, y: 4pt),
+    inset: (x, _) => (x: if x == 0 { 4pt } else { 1pt }, y: padding),
     ..cells,
   )
 }
@@ -68,27 +64,46 @@
   ))
 }
 
-#let for-one() = {
-  let width = 22mm
-  let notes = overflow(list.rows, width)
-  let halves = balanced(list.rows, calc.max(6, calc.ceil(list.rows.len() / 2)))
-  grid(
-    columns: (1fr,) * halves.len(),
-    column-gutter: 6mm,
-    ..halves.map(rows => sheet(rows, (list.result,), width, notes)),
-  )
-  footnotes(notes)
+// Moves to the next page rather than break, unless no page would hold it.
+#let kept-whole(body) = layout(room => block(
+  breakable: measure(body, width: room.width).height > room.height - 10mm,
+  body,
+))
+
+// Where to cut a list in two: at the change of section nearest its middle, if one is near.
+#let middle-of(rows) = {
+  let middle = calc.ceil(rows.len() / 2)
+  let cuts = (0, -1, 1, -2, 2).map(step => middle + step)
+  cuts.filter(cut => rows.at(cut).section != rows.at(cut - 1).section).at(0, default: middle)
 }
 
-#let for-several() = for group in balanced(list.elevators.enumerate(), 9) {
-  let width = calc.min(30mm, 122mm / group.len())
-  let rows = list.rows.map(row => (..row, cells: row.cells.slice(group.first().first(), count: group.len())))
-  let notes = (group.map(array.last).filter(label => not fits(label, width)) + overflow(rows, width)).dedup()
-  let heads = group.map(((index, label)) => {
-    block(below: 6pt, unit-number(index))
-    text(fill: ink, worded(label, notes))
-  })
-  block(below: 6mm, sheet(rows, heads, width, notes) + footnotes(notes))
+#let for-one() = {
+  let width = 20mm
+  let is-remark(row) = overflow((row,), width) != ()
+  for rows in balanced(list.rows.filter(row => not is-remark(row)), 50) {
+    let halves = if rows.len() < 8 { (rows,) } else { (rows.slice(0, middle-of(rows)), rows.slice(middle-of(rows))) }
+    kept-whole(grid(
+      columns: (1fr,) * halves.len(),
+      column-gutter: 6mm,
+      ..halves.map(half => sheet(half, (list.result,), width, ())),
+    ))
+  }
+  for row in list.rows.filter(is-remark) {
+    block(above: 3mm, inset: (x: 4pt), {
+      block(sticky: true, quiet(name(row.label)))
+      typed(row.cells.first().text)
+    })
+  }
+}
+
+#let for-several() = for group in balanced(range(list.elevators.len()), 9) {
+  let of-group(all) = all.slice(group.first(), count: group.len())
+  let width = calc.min(30mm, 117mm / group.len())
+  let labels = of-group(list.elevators)
+  let rows = list.rows.map(row => (..row, cells: of-group(row.cells)))
+  let notes = (labels.filter(label => not fits(label, width)) + overflow(rows, width)).dedup()
+  let heads = labels.map(label => bold(fill: petrol, worded(label, notes)))
+  block(below: 6mm, kept-whole(sheet(rows, heads, width, notes) + footnotes(notes)))
 }
 
 #let checklist = if list.rows != () {
@@ -98,6 +113,7 @@
     ..if none in cells { (dash, list.unanswered, h(4pt)) },
     list.version,
   ))
-  set text(size: if list.elevators.len() > 5 { 7.5pt } else { 8.2pt })
+  set text(size: optical * if is-dense { 7.5pt } else { 8.2pt })
+  set par(leading: 0.45em)
   context if list.elevators.len() == 1 { for-one() } else { for-several() }
 }

@@ -11,20 +11,30 @@
   value => if most == least { 50% } else { (value - least) / (most - least) * 100% }
 }
 
+#let limit-stroke = (paint: tones.caution.ink, thickness: 0.5pt, dash: "dashed")
+
 #let trend(series) = block(width: 100%, breakable: false, inset: (x: 4pt), {
   let taken = series.cells.zip(data.readings.dates).filter(((cell, _)) => cell != none)
   let cells = taken.map(array.first)
   let across = scale-of(cells.map(cell => cell.atMs))
   let up = scale-of(cells.map(cell => cell.value) + series.limits)
   // Time runs the way that the page reads.
-  let point(cell) = (if data.direction == "rtl" { 100% - across(cell.atMs) } else { across(cell.atMs) }, 100% - up(cell.value))
+  let point(cell) = (
+    if data.direction == "rtl" { 100% - across(cell.atMs) } else { across(cell.atMs) },
+    100% - up(cell.value),
+  )
   let latest = cells.first()
 
   block(below: 5pt, quiet(name(series.label)))
-  block(below: 5pt, bold(size: 11pt, if latest.healthy { latest.text } else { state("caution", latest.text) }))
+  block(below: 5pt, grid(
+    columns: (1fr, auto),
+    align: bottom,
+    bold(size: 11pt, if latest.healthy { latest.text } else { state("caution", latest.text) }),
+    quiet(series.range),
+  ))
   block(width: 100%, height: 16mm, fill: ground, radius: corner, inset: 2.2mm, below: 4pt, {
     for limit in series.limits {
-      place(top + left, dy: 100% - up(limit), line(length: 100%, stroke: (paint: tones.caution.ink, thickness: 0.5pt, dash: "dashed")))
+      place(top + left, dy: 100% - up(limit), line(length: 100%, stroke: limit-stroke))
     }
     place(top + left, curve(
       stroke: (paint: petrol, thickness: 0.9pt, join: "round"),
@@ -44,11 +54,11 @@
   })),
   columns: (29mm,) + (1fr,) * group.len(),
   align: (x, _) => if x == 0 { start } else { center },
-  inset: (x, _) => (x: if x == 0 { 4pt } else { 1pt }, y: 3.2pt),
+  inset: (x: 4pt, y: 3.2pt),
   ..data.readings.dates.enumerate().map(((index, date)) => {
     let cells = group.map(series => series.cells.at(index))
     if cells.all(cell => cell == none) { return () }
-    (date, ..cells.map(cell => if cell == none { dash } else if cell.healthy { cell.text } else { unhealthy-cell(cell.text) }))
+    (date, ..cells.map(result-cell))
   }).flatten(),
 )
 
@@ -67,7 +77,7 @@
   {
     if visit.outOfService { state("danger", data.visits.outOfService) }
     if visit.note != "" { typed(visit.note) } else if visit.parts == () and not visit.outOfService { dash }
-    if visit.parts != () { quiet(data.visits.partsUsed + ": " + visit.parts.map(part-line).join(" · ")) }
+    if visit.parts != () { quiet(data.visits.partsUsed + ": " + visit.parts.map(part-line).join(divider)) }
   },
 ).map(cell => table.cell(breakable: is-long(visit.note) or visit.parts.len() > 10, cell))
 
@@ -90,5 +100,5 @@
 #if data.readings.series != () {
   section(data.readings.title)
   set text(size: 8pt)
-  for group in balanced(data.readings.series, 7) { block(below: 6mm, readings-table(group)) }
+  for group in balanced(data.readings.series, 6) { block(below: 6mm, readings-table(group)) }
 }

@@ -27,23 +27,16 @@
   }
 })
 
-#let tag(tone, body) = box(
-  fill: tones.at(tone).fill,
-  radius: 1.5pt,
-  inset: (x: 4pt),
-  outset: (y: 2.5pt),
-  bold(size: 7.5pt, fill: tones.at(tone).ink, body),
-)
-
 #let beside(..items) = grid(columns: items.pos().len(), column-gutter: 4pt, align: horizon, ..items)
 
 #let state(tone, body) = beside(icon(tone), bold(fill: tones.at(tone).ink, body))
 
-#let unhealthy-cell(body) = table.cell(fill: tones.caution.fill, bold(fill: tones.caution.ink, grid(
-  columns: 2, column-gutter: 2pt, align: horizon, icon("caution", size: 6pt), body,
-)))
+#let result-cell(cell) = if cell == none { dash } else if cell.healthy { cell.text } else {
+  let marked = beside(column-gutter: 2pt, icon("caution", size: 6pt), cell.text)
+  table.cell(fill: tones.caution.fill, bold(fill: tones.caution.ink, marked))
+}
 
-#let section(title, aside: none) = block(above: 7mm, below: 2.5mm, sticky: true, grid(
+#let section(title, aside: none) = block(above: 7mm, below: 3mm, inset: (x: 4pt), sticky: true, grid(
   columns: (1fr, auto),
   align: bottom,
   heading(title),
@@ -57,40 +50,47 @@
   ..rest,
 )
 
-#let finding(item, place: none, extra: none) = block(
-  width: 100%,
+#let severity(item) = {
+  if item.fixed != none { text(fill: quiet-ink, item.severityWord) }
+  else if item.severity == "advisory" { bold(fill: petrol, item.severityWord) }
+  else { state(if item.severity == "unsafe" { "danger" } else { "caution" }, item.severityWord) }
+}
+
+#let finding(item, elevator: none, photos: none) = block(
   stroke: (top: hairline),
   inset: (x: 4pt, y: 6pt),
   spacing: 0pt,
   breakable: is-long(item.note),
   grid(
-    columns: (29mm, 1fr, auto),
+    columns: (26mm, 1fr, auto),
     column-gutter: 3mm,
-    if item.fixed != none { text(fill: quiet-ink, item.severityWord) }
-    else if item.severity == "advisory" { bold(fill: petrol, item.severityWord) }
-    else { state(if item.severity == "unsafe" { "danger" } else { "caution" }, item.severityWord) },
+    row-gutter: 6pt,
+    severity(item),
     {
-      if place != none { name(place) + " · " }
+      if elevator != none { name(elevator) + divider }
       bold(name(item.title))
       if item.value != none { ": " + item.value }
+      typed(item.note)
+      if item.part != none { block(text(fill: quiet-ink, item.part.label + ": ") + name(item.part.value)) }
     },
-    {
-      set align(end)
-      if item.fixed == none { quiet(item.found) }
-      else { beside(quiet(item.found), none, text(size: 7.5pt, state("good", item.fixed))) }
-    },
-    ..(
-      if item.note.trim() != "" { typed(item.note) },
-      if item.part != none { text(fill: quiet-ink, item.part.label + ": ") + name(item.part.value) },
-      extra,
-    ).filter(line => line != none).map(line => (none, grid.cell(colspan: 2, inset: (top: 5pt), line))).flatten(),
+    align(end, quiet({
+      if item.fixed != none { state("good", item.fixed) }
+      item.found
+    })),
+    ..if photos != none { (none, grid.cell(colspan: 2, photos)) },
   ),
 )
+
+#let verdict(line) = grid.cell(fill: tones.at(line.tone).fill, state(line.tone, {
+  line.label
+  if line.values != () { ": " + line.values.map(name).join(divider) }
+}))
 
 // Facts and plain tables share these columns, so that they line up down the page.
 #let four-columns = (1fr, 1fr, 1fr, 1fr)
 
 #let masthead = {
+  let reference-size = if data.reference.value.clusters().len() > 40 { 9pt } else { 14pt }
   block(width: 100%, fill: tones.indicator.fill, radius: corner, inset: (x: 6mm, y: 5.5mm), grid(
     columns: (3fr, 2fr),
     column-gutter: 6mm,
@@ -99,7 +99,7 @@
     bold(size: 10.5pt, fill: tones.indicator.ink, name(data.company)),
     text(fill: tones.indicator.ink, data.reference.label),
     bold(size: 20pt, fill: white, data.title),
-    bold(size: if data.reference.value.clusters().len() > 40 { 9pt } else { 14pt }, fill: white, name(data.reference.value)),
+    bold(size: reference-size, fill: white, name(data.reference.value)),
   ))
   block(above: 7mm, below: 4.5mm, inset: (x: 4pt), {
     block(below: 2.6mm, bold(size: 15pt, name(data.subject.name)))
@@ -115,11 +115,14 @@
     }),
   )
   v(3mm)
-  for line in data.verdicts {
-    block(width: 100%, fill: tones.at(line.tone).fill, radius: corner, inset: 6.5pt, spacing: 1.2mm, state(line.tone, {
-      line.label
-      if line.values != () { ": " + line.values.map(name).join(" · ") }
-    }))
+  for pair in data.verdicts.chunks(2) {
+    block(spacing: 1.2mm, radius: corner, clip: true, grid(
+      columns: (1fr,) * pair.len(),
+      column-gutter: 1.2mm,
+      inset: 7pt,
+      align: horizon,
+      ..pair.map(verdict),
+    ))
   }
 }
 
@@ -127,7 +130,6 @@
 #let record(imprint: none, stamp: none, body) = {
   show: theme.with(data.reference.value)
   show heading: set text(size: 11.5pt, weight: 600, fill: petrol)
-  show heading: set block(inset: (x: 4pt))
   set page(
     paper: "a4",
     margin: (x: 16mm, top: 18mm, bottom: 22mm),
@@ -136,8 +138,8 @@
       quiet(grid(
         columns: (1fr, 1fr),
         align: (start + bottom, end + bottom),
-        name(data.company),
-        data.title + " · " + name(shortened(data.reference.value, 60)),
+        name(shortened(data.company, 100)),
+        data.title + divider + name(shortened(data.reference.value, 60)),
       ))
     },
     footer: context quiet(grid(

@@ -1,5 +1,5 @@
 #import "parts.typ": *
-#import "checklist.typ": checklist, unit-number
+#import "checklist.typ": checklist
 
 #let entry(cell) = {
   if cell in (none, "") { dash }
@@ -20,13 +20,14 @@
 
 // Call buttons on a line, as the app shows a visit's steps.
 #let timeline(moments) = block(breakable: false, above: 4mm, {
+  let light = place(center + horizon, circle(radius: 4pt, fill: petrol))
   let share = 100% / moments.len()
   place(top + center, dy: 7pt, line(length: 100% - share, stroke: 1pt + petrol))
   grid(
     columns: (share,) * moments.len(),
     align: center,
     row-gutter: 5.5pt,
-    ..moments.map(_ => circle(radius: 7pt, fill: white, stroke: 1pt + petrol, place(center + horizon, circle(radius: 4pt, fill: petrol)))),
+    ..moments.map(_ => circle(radius: 7pt, fill: white, stroke: 1pt + petrol, light)),
     ..moments.map(moment => bold(size: 12pt, moment.time)),
     ..moments.map(moment => moment.label + linebreak() + quiet(moment.detail)),
   )
@@ -38,18 +39,32 @@
   else { image(photo.id + ".jpg", width: 100%, height: 100%, fit: "contain", alt: photo.phaseWord) }
 })
 
-#let captioned(photo) = if photo != none {
-  block(breakable: false, {
-    frame(photo, 65.25mm)
-    block(above: 2.6mm, grid(
-      columns: (auto, 1fr, auto),
-      column-gutter: 5pt,
-      align: horizon,
-      tag(if photo.phase == "after" { "petrol" } else { "plain" }, photo.phaseWord),
-      text(size: 8pt, name(photo.elevator)),
-      quiet(photo.time),
-    ))
-  })
+#let tag(tone, body) = box(
+  fill: tones.at(tone).fill,
+  radius: 1.5pt,
+  inset: (x: 4pt),
+  outset: (y: 2.5pt),
+  quiet(weight: 600, fill: tones.at(tone).ink, body),
+)
+
+#let captioned(photo, height) = {
+  frame(photo, height)
+  block(above: 2.6mm, grid(
+    columns: (auto, 1fr, auto),
+    column-gutter: 5pt,
+    tag(if photo.phase == "after" { "petrol" } else { "plain" }, photo.phaseWord),
+    quiet(fill: ink, name(photo.elevator)),
+    quiet(photo.time),
+  ))
+}
+
+#let photo-row(pair) = {
+  let height = if pair.any(photo => photo != none and photo.id != none) { 65.25mm } else { 14mm }
+  block(breakable: false, below: 4mm, grid(
+    columns: (1fr, 1fr),
+    column-gutter: 4mm,
+    ..pair.map(photo => if photo != none { captioned(photo, height) }),
+  ))
 }
 
 // Each before stands beside its after. Those without a partner follow two to a row.
@@ -96,7 +111,7 @@
   imprint: if data.seal == none {
     bold(fill: tones.caution.ink, data.draft.mark) + linebreak() + data.draft.note
   } else {
-    data.seal.label + linebreak() + text(font: "DejaVu Sans Mono", size: 7pt, fill: ink, "\u{2066}" + data.seal.fingerprint + "\u{2069}")
+    data.seal.label + linebreak() + text(font: "DejaVu Sans Mono", size: 7pt, fill: ink, data.seal.fingerprint)
   },
   stamp: if data.seal == none {
     rotate(-35deg, bold(size: 120pt, fill: quiet-ink.transparentize(90%), data.draft.mark))
@@ -121,25 +136,21 @@
 #if data.findings.items != () {
   section(data.findings.title)
   for item in data.findings.items {
-    finding(item, place: item.elevator, extra: if item.photos != () {
-      grid(columns: (1fr,) * 3, gutter: 2mm, ..item.photos.map(photo => frame(photo, 34.8mm)))
+    finding(item, elevator: item.elevator, photos: if item.photos != () {
+      grid(columns: (1fr,) * 3, gutter: 2mm, ..item.photos.map(photo => frame(photo, 35.5mm)))
     })
   }
 }
 
 #listing(data.parts)
 #listing(data.attendance)
-#listing((..data.elevators, rows: data.elevators.rows.enumerate().map(((index, (label, ..rest))) => (
-  if data.elevators.rows.len() > 1 { beside(unit-number(index), name(label)) } else { label },
-  ..rest,
-))))
-
-#checklist
+#listing(data.elevators)
 
 #if data.photos.byElevator != () {
   section(data.photos.title)
-  grid(columns: (1fr, 1fr), column-gutter: 4mm, row-gutter: 5mm, ..data.photos.byElevator.map(paired).flatten().map(captioned))
+  for pair in data.photos.byElevator.map(paired).flatten().chunks(2) { photo-row(pair) }
 }
 
 #listing(data.videos)
+#checklist
 #sign-off

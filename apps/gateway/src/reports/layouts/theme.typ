@@ -18,8 +18,11 @@
 #let hairline = 0.4pt + edge
 #let corner = 2.5pt
 
+// At one size Arabic looks small beside Latin, and Malayalam runs wide.
+#let optical = (ar: 1.08, en: 1, bn: 1.04, ml: 0.95).at(data.language)
+
 #let bold = text.with(weight: 600)
-#let quiet = text.with(size: 7.5pt, fill: quiet-ink, weight: 400)
+#let quiet = text.with(size: 7.5pt * optical, fill: quiet-ink, weight: 400)
 
 // The last two are built into Typst, and have the arrows and signs that Noto Sans lacks.
 #let fonts = (
@@ -33,7 +36,7 @@
   set text(
     font: fonts,
     fallback: false,
-    size: if data.language == "ml" { 8.5pt } else { 9pt },
+    size: 9pt * optical,
     fill: ink,
     lang: data.language,
     dir: if data.direction == "rtl" { rtl } else { ltr },
@@ -48,21 +51,37 @@
 
 #let numeral(number) = str(number).clusters().map(digit => data.digits.at(int(digit))).join()
 
-// Lets a long code or address wrap instead of running off the page.
-#let breakable(string) = string.replace(
-  regex("[!-~]{22,}|\\S{48,}"),
-  word => word.text.clusters().join("\u{200B}"),
-)
+#let line-break = regex("[\\n-\\r\u{85}\u{2028}\u{2029}]")
 
-// A name or code within a line. It keeps its own direction and cannot reorder its neighbours.
-#let name(string) = "\u{2068}" + breakable(string.replace(regex("\\s+"), " ")) + "\u{2069}"
+#let has-rtl(string) = string.contains(regex("[\\u{590}-\\u{8FF}\\p{Arabic}\\p{Bidi_Control}]"))
+
+#let long-word = regex("[!-~]{22,}|\\S{48,}")
+
+// No font draws a tab or another control character, and a long code or address must wrap before the margin.
+#let printable(string) = {
+  let plain = string.replace(regex("[\\s\\p{Cc}]+"), " ")
+  if not plain.contains(long-word) { return plain }
+  // A gap is not copied with the text as a zero-width space is, but beside Arabic it would reverse digits.
+  let joint = if has-rtl(plain) { "\u{200B}" } else { h(0.01pt) }
+  plain.split(" ").map(word => if word.contains(long-word) { word.clusters().join(joint) } else { word }).join(" ")
+}
+
+// A name or code within a line. It keeps its own direction and does not reorder its neighbours.
+#let name(string) = if data.direction == "ltr" and not has-rtl(string) { printable(string) } else {
+  "\u{2068}" + printable(string) + "\u{2069}"
+}
 
 // Text as a person typed it. Each line runs in the direction of its first letter.
-#let typed(string) = for line in string.trim().split(regex("\\s*[\\r\\n]\\s*")) {
-  let is-rtl = line.contains(regex("^\\P{L}*[\\p{L}&&[\\p{Arabic}\\p{Hebrew}]]"))
-  set text(dir: if is-rtl { rtl } else { ltr })
-  block(width: 100%, spacing: 0.7em, align(start, par(leading: 0.6em, breakable(line))))
+#let typed(string) = for line in string.split(line-break).filter(line => line.trim() != "") {
+  let is-rtl = line.contains(regex("^\\P{L}*[\\p{L}&&\\p{Arabic}]"))
+  block(spacing: 0.7em, {
+    set text(dir: if is-rtl { rtl } else { ltr })
+    par(leading: 0.6em, printable(line))
+  })
 }
+
+// Not a middle dot, which is how Arabic writes zero.
+#let divider = text(fill: quiet-ink.lighten(45%), weight: 400, "\u{A0}| ")
 
 // Splits a list into the fewest runs of at most `most`, as even as can be.
 #let balanced(items, most) = if items == () { () } else {
@@ -76,4 +95,4 @@
 }
 
 // Whether a note may run over a page's end. A short one is kept whole.
-#let is-long(note) = note.len() > 1000 or note.matches(regex("[\\n-\\r\u{85}\u{2028}\u{2029}]")).len() > 15
+#let is-long(note) = note.len() > 1000 or note.matches(line-break).len() > 15

@@ -19,7 +19,7 @@ const labelOf = ({ elevators }: Report, elevatorId: string | null): string =>
   elevators.find(({ id }) => id === elevatorId)?.label ?? '';
 
 /** What a client who reads nothing else must know, gravest first. */
-function verdicts({ elevators }: Report, { t, format }: Wording): LayoutData[] {
+function verdicts({ elevators, visits }: Report, { t, format }: Wording): LayoutData[] {
   const findings = elevators.flatMap((elevator) => elevator.findings);
   const open = findings.filter((finding) => !finding.fixedAt).length;
   const counted = (count: number): string[] => (count > 0 ? [format.number(count)] : []);
@@ -34,7 +34,8 @@ function verdicts({ elevators }: Report, { t, format }: Wording): LayoutData[] {
     { tone: 'caution', label: t('pdf.openFindings'), values: counted(open) },
     { tone: 'good', label: t('pdf.fixedFindings'), values: counted(findings.length - open) },
   ].filter(({ values }) => values.length > 0);
-  return lines.length > 0 ? lines : [{ tone: 'good', label: t('pdfReport.noFindings'), values: [] }];
+  if (lines.length > 0 || visits.length === 0) return lines;
+  return [{ tone: 'good', label: t('pdfReport.noFindings'), values: [] }];
 }
 
 function emergency(times: EmergencyTimes, { t, format, duration }: Wording): LayoutData {

@@ -36,7 +36,7 @@ export function createWording(language: Language, company: Report['company']): W
   const t = createTranslator(language);
   const format = createFormat(language, company.timeZone);
   const inUnits = (unit: string): Intl.NumberFormat =>
-    new Intl.NumberFormat(localeOf(language), { style: 'unit', unit });
+    new Intl.NumberFormat(localeOf(language), { style: 'unit', unit, unitDisplay: 'long' });
   const [hours, minutes] = [inUnits('hour'), inUnits('minute')];
   // Isolated, so that a unit such as °C keeps its order in Arabic.
   const measure = (value: number, unit?: string | null): string =>
