@@ -14,6 +14,8 @@ export function findersOf({ page, t }: Pick<Device, 'page' | 't'>) {
     heading: byRole('heading'),
     radio: byRole('radio'),
     field: byRole('textbox'),
+    /** Buttons and rows by something that the catalogue does not hold, such as a client's name. */
+    named: (name: string) => page.getByRole('button', { name }),
     /** A tab's name may end with a count. */
     tab: (key: MessageKey) => page.getByRole('tab', { name: say(key) }),
     /** Screens further down the stack stay in the page, hidden. */

@@ -19,12 +19,17 @@ interface PhoneOptions extends DeviceOptions {
 
 export const test = base.extend<
   { team: Team; openPhone: (options?: PhoneOptions) => Promise<Phone> },
-  { gateway: TestGateway }
+  { gateway: TestGateway; gatewayGroup: string }
 >({
+  /**
+   * Files in a group of their own get a worker, and so a gateway, of their own. Those that wait for management's
+   * alerts need one, since that number's messages are paced and other tests leave a backlog.
+   */
+  gatewayGroup: ['shared', { scope: 'worker', option: true }],
+
   /** Shared by a worker's tests, which stay apart because each has a team of its own. */
   gateway: [
-    // Playwright reads a fixture's needs from this pattern, and the linter allows no empty one.
-    async ({ browserName: _browserName }, use) => {
+    async ({ gatewayGroup: _group }, use) => {
       if (!existsSync(join(browserApp, 'index.html')))
         throw new Error(`${browserApp} holds no browser app. Run "npm run build" first.`);
       const tiles = await startTiles();

@@ -20,6 +20,16 @@ export function phoneOn(device: Device) {
       await trySignIn(employee);
       await expect(device.page.getByRole('tablist').first()).toBeVisible();
     },
+    /** On Settings. */
+    pendingCount: device.page.getByRole('status', { name: device.t('settings.pending') }),
+    async backToTabs() {
+      while (await find.tab('tab.Settings').isHidden()) await find.button('common.back').click();
+    },
+    /** Opens a task that awaits this supervisor's approval. */
+    async review(clientName: string) {
+      await find.tab('tab.Approvals').click();
+      await find.named(clientName).click();
+    },
   };
 }
 
