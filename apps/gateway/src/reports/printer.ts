@@ -65,9 +65,9 @@ export function createPrinter({
     const { child, ended } = press;
     stopAfter(timeoutMs);
     child.send(job);
-    const [reply] = await Promise.race([
-      once(child, 'message') as Promise<[PressReply]>,
-      ended.then(() => []),
+    const reply = await Promise.race([
+      once(child, 'message').then(([message]) => message as PressReply),
+      ended.then(() => null),
     ]);
     stopAfter(idleMs);
     if (!reply) throw new Error(child.killed ? 'A PDF was not finished in time.' : 'The press crashed.');
