@@ -10,7 +10,8 @@ import { storageKey, type Volume } from './volume';
 const thumbnailEdgePx = 480;
 
 export const downloadSchema = {
-  summary: 'A photo or video. `Range` is honoured',
+  summary: 'A photo or video, whole or by Range',
+  produces: ['image/jpeg', 'video/mp4'],
   params: uuidParams,
   querystring: z.object({ size: z.literal('thumbnail').optional().describe('Shrinks a photo to 480 px.') }),
 };

@@ -16,7 +16,8 @@ export function mediaRoutes(app: App, context: Pick<Context, 'volume' | 'clock'>
       {
         decompress: false,
         schema: {
-          summary: "Send a media record's file, whole or in pieces, as application/octet-stream",
+          summary: "Send a media record's file, whole or in pieces",
+          consumes: ['application/octet-stream'],
           querystring: uuidParams.extend({ offset: z.coerce.number().int().nonnegative().default(0) }),
           response: { 200: uploadReplySchema },
         },

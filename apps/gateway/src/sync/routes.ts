@@ -1,11 +1,10 @@
-import { entrySchema, instant, limits, outboxReplySchema, refuse, syncReplySchema, text } from '@emt/domain';
+import { instant, limits, outboxReplySchema, refuse, syncReplySchema, text } from '@emt/domain';
 import * as z from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
+import { entryReference } from '../reference/components';
 import { pull } from './pull';
 import { push } from './push';
-
-const { $schema, ...entryReference } = z.toJSONSchema(entrySchema, { io: 'input' });
 
 const outboxSchema = z.object({
   sentAt: instant.describe("By the phone's clock, which the gateway measures against its own."),
