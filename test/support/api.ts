@@ -30,6 +30,8 @@ export function caller(url: string, headers: Record<string, string> = {}) {
   };
 }
 
+type ErpKind = 'employees' | 'clients' | 'elevators' | 'checklist-templates' | 'tasks';
+
 function bodyOf({ status, body }: { status: number; body: unknown }) {
   if (status !== 200) throw new Error(`The gateway answered ${status}: ${JSON.stringify(body)}`);
   return body;
@@ -78,11 +80,15 @@ export function connect(url: string, clock = { nowMs: Date.now }) {
     erp: {
       ...erp,
       /** Throws unless every record is accepted. */
-      async save(
-        kind: 'employees' | 'clients' | 'elevators' | 'checklist-templates' | 'tasks',
-        records: unknown,
-      ) {
+      async save(kind: ErpKind, records: unknown) {
         insist((bodyOf(await erp.post(`/erp/${kind}`, records)) as { results: { ok: boolean }[] }).results);
+      },
+      /** Gives "ok", or the refusal's message, for each record. */
+      async verdicts(kind: ErpKind, records: unknown) {
+        const { results } = bodyOf(await erp.post(`/erp/${kind}`, records)) as {
+          results: { message?: string }[];
+        };
+        return results.map(({ message = 'ok' }) => message);
       },
       task: async (id: string) =>
         taskFileSchema.parse(bodyOf(await erp.get(`/erp/tasks/${encodeURIComponent(id)}`))),

@@ -8,12 +8,14 @@ import type { UnnumberedEvent } from './event';
 type Seal = Pick<Tables['sealedReports'], 'taskId' | 'fingerprint'>;
 
 /** Gives each version of a row the one before it, since a change says only that a row was written. */
-function predecessors<Row extends { id: string }>(original: readonly Row[]): (row: Row) => Row | undefined {
+function predecessors<Row extends { id: string }>(
+  original: readonly Row[],
+): (row: Row, op: Change['op']) => Row | undefined {
   const latest = new Map<string, Row>();
-  return (row) => {
+  return (row, op) => {
     const previous = latest.get(row.id) ?? original.find(({ id }) => id === row.id);
     latest.set(row.id, row);
-    return previous;
+    return op === 'insert' ? undefined : previous;
   };
 }
 
@@ -44,7 +46,7 @@ function eventsOf({ before, changes }: TaskUpdate, seals: readonly Seal[], now: 
   const earlierFinding = predecessors(before.findings);
   const earlierHold = predecessors(before.holds);
 
-  return changes.flatMap(({ collection, op, row }: Change): UnnumberedEvent[] => {
+  return changes.flatMap(({ collection, op, row }): UnnumberedEvent[] => {
     function told<const Kind extends string, Row extends { at: string }>(
       record: Row,
       added: Kind,
@@ -64,13 +66,13 @@ function eventsOf({ before, changes }: TaskUpdate, seals: readonly Seal[], now: 
         ];
       }
       case 'visits':
-        return visitEvents(row, earlierVisit(row));
+        return visitEvents(row, earlierVisit(row, op));
       case 'findings':
         return op === 'delete'
           ? [{ kind: 'finding_withdrawn', taskId, at: now, record: row }]
-          : findingEvents(row, earlierFinding(row));
+          : findingEvents(row, earlierFinding(row, op));
       case 'holds':
-        return holdEvents(row, earlierHold(row));
+        return holdEvents(row, earlierHold(row, op));
       case 'repairs':
         return told(row, 'finding_fixed', 'finding_reopened');
       case 'serviceStates':

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { errorSchema, refuse, refuseInvalid, type Refusal } from '@emt/domain';
 import * as z from 'zod';
-import { explainFault } from './fields';
+import { explainFault } from './faults';
 
 const resultId = z.string().nullable().describe('As sent, in text. Null if the record had none.');
 
@@ -20,6 +20,9 @@ export const pushReplySchema = z
 export type PushReply = z.infer<typeof pushReplySchema>;
 
 export const invalid = (field: string, cause: string): Refusal => refuse('invalid', `${field}: ${cause}`);
+
+export const conflict = (field: string, cause: string): Refusal =>
+  refuse('version_conflict', `${field}: ${cause}`);
 
 export const unknown = (field: string, kind: string, id: string): Refusal =>
   invalid(field, `No ${kind} has the id "${id}". Push it first, or see why it was refused`);

@@ -22,7 +22,11 @@ function byLanguage(given: unknown): unknown {
 
 const translations: field.Field<Label> = z.preprocess(
   byLanguage,
-  z.partialRecord(z.enum(languages), field.textual(text(erpLimits.labelChars).trim())),
+  z.partialRecord(
+    z.enum(languages),
+    field.textual(text(erpLimits.labelChars).trim()),
+    'Must be texts by language, such as {"en": "Brake"}',
+  ),
 );
 const hasText = (label: Label): boolean => Object.keys(label).length > 0;
 
@@ -48,7 +52,7 @@ const sentItem = z.object({
   okMin: bound.describe('The least that is healthy. Less is saved and becomes a finding.'),
   okMax: bound,
   okValue: field.optionalFlag.describe('The healthy yes/no answer. The other becomes a finding.'),
-  options: field.optional(field.list(field.textual(option), erpLimits.optionsPerItem)),
+  options: field.optional(field.distinct(field.textual(option), erpLimits.optionsPerItem)),
   optionLabels: field.optional(z.record(option, translations)),
 });
 
@@ -57,7 +61,7 @@ function ofItsKind(item: z.infer<typeof sentItem>): ChecklistItem {
   const { key, label, kind, required, section, unit, min, max, okMin, okMax, okValue, optionLabels } = item;
   const common = { key, label, kind, required, section: section && hasText(section) ? section : undefined };
   if (kind === 'decimal') return { ...common, unit, min, max, okMin, okMax };
-  if (kind === 'choice') return { ...common, options: [...new Set(item.options)], optionLabels };
+  if (kind === 'choice') return { ...common, options: item.options ?? [], optionLabels };
   return kind === 'bool' ? { ...common, okValue } : common;
 }
 

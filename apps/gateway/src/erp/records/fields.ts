@@ -36,7 +36,7 @@ export const exactText = (maxChars: number): z.ZodString =>
     .max(maxChars)
     .refine((given) => storableText(given) === given, 'Holds NUL or half of a surrogate pair');
 
-export const id: Field<string> = textual(exactText(limits.idChars));
+export const id = textual(exactText(limits.idChars));
 
 const odooLink = z.tuple([z.int(), z.string()]);
 
@@ -46,9 +46,9 @@ export const reference: Field<string> = z.preprocess(
   id,
 );
 
-export const name: Field<string> = textual(text(limits.nameChars).trim().min(1));
+export const name = textual(text(limits.nameChars).trim().min(1));
 
-export const detail: Field<string> = orBlank(textual(text(limits.nameChars).trim()));
+export const detail = orBlank(textual(text(limits.nameChars).trim()));
 
 export const description = (maxChars: number): Field<string> =>
   orBlank(textual(plainText.pipe(text(maxChars).trim()))).meta({
@@ -104,7 +104,7 @@ export const time: Field<string> = z.preprocess((given, context) => {
   const [, day = '', clock = '', seconds = ':00', zone, hours, minutes = '00'] = parts;
   if (!zone) context.addIssue('Has no offset, so it could be UTC or local. End it with Z or one like +03:00');
   return `${day}T${clock}${seconds}${hours ? `${hours}:${minutes}` : 'Z'}`;
-}, instant);
+}, textual(instant));
 
 export const phoneNumber = (country: CountryCode): Field<string> =>
   textual(
@@ -119,26 +119,27 @@ export const phoneNumber = (country: CountryCode): Field<string> =>
       .pipe(z.e164(`Must be one phone number, of ${country} or with its country code`)),
   ).meta({ description: "As typed, in any digits. Without a country code it is of the company's country." });
 
-const expectations: Partial<Record<string, string>> = {
-  string: 'text or a whole number',
-  number: 'a number',
-  int: 'a whole number',
-  boolean: 'true or false',
-  array: 'a list',
-};
-
-/** Says what is wrong in an integrator's words. It never repeats the value, which could be a password. */
-export const explainFault: z.core.$ZodErrorMap = (issue) => {
-  if (issue.path?.length && isEmpty(issue.input)) return 'Is required';
-  if (issue.code === 'invalid_type') return `Must be ${expectations[issue.expected] ?? 'an object'}`;
-  if (issue.code === 'invalid_value') return `Must be one of ${issue.values.join(', ')}`;
-  if (issue.code === 'invalid_format') return 'Must be a real time, such as 2027-03-01T09:00:00+03:00';
-  return undefined;
-};
-
 /** Counted before any element is read, so that a list past its limit is refused at once. */
-export const list = <Value>(element: Field<Value>, maxItems: number, minItems = 0): Field<Value[]> =>
+const counted = <List extends z.ZodArray>(array: List, maxItems: number, minItems: number) =>
   z.preprocess((given, context) => {
     if (Array.isArray(given) && given.length > maxItems) context.addIssue(`May hold at most ${maxItems}`);
     return given;
-  }, z.array(element).min(minItems, 'May not be empty').max(maxItems));
+  }, array.min(minItems, 'May not be empty').max(maxItems));
+
+export const list = <Value>(element: Field<Value>, maxItems: number): Field<Value[]> =>
+  counted(z.array(element), maxItems, 1);
+
+/** A list in which a repeat means nothing. */
+export const distinct = (element: Field<string>, maxItems: number, minItems = 0): Field<string[]> =>
+  counted(
+    z.array(element).overwrite((values) => [...new Set(values)]),
+    maxItems,
+    minItems,
+  );
+
+/** An ERP whose task has a single link to its equipment sends no list. */
+export const ids = (maxItems: number): Field<string[]> =>
+  z.preprocess(
+    (given) => (typeof given === 'string' || typeof given === 'number' ? [given] : given),
+    distinct(id, maxItems, 1),
+  );

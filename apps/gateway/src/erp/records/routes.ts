@@ -7,6 +7,7 @@ import { Batch, pushReplySchema } from './batch';
 import { clientKind } from './clients';
 import { elevatorKind } from './elevators';
 import { employeeKind } from './employees';
+import { examples } from './examples';
 import type { Kind } from './kind';
 import { taskKind } from './tasks';
 import { templateKind } from './templates';
@@ -16,9 +17,11 @@ export function recordRoutes(app: App, context: Context): void {
   const inTurn = createTurns();
 
   function route<Sent extends { id: string }>(path: string, summary: string, kind: Kind<Sent>): void {
-    const { name, schema, keyOf = ({ id }) => id, save } = kind;
+    const { name, schema, keyOf = ({ id }: Sent) => id, save } = kind;
     const record = schema.meta({ id: `Erp${name}` });
-    const body: z.ZodType = z.union([record, z.array(record).max(erpLimits.recordsPerPush)]);
+    const body: z.ZodType = z
+      .union([record, z.array(record).max(erpLimits.recordsPerPush)])
+      .meta({ 'x-examples': { [name]: { value: examples[name] } } });
     app.post(
       path,
       {

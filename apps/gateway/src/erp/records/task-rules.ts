@@ -1,10 +1,10 @@
-import { isFrozen, refuse, type Employee, type Refusal, type Task } from '@emt/domain';
+import { isFrozen, type Employee, type Refusal, type Task } from '@emt/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../db/connection';
 import { onlyRow } from '../../db/statements';
 import { among } from './among';
-import { invalid, unknown } from './batch';
-import { byId } from './kind';
+import { conflict, invalid, unknown } from './batch';
+import { byId, changedFields } from './kind';
 
 /** The fields of a task that the ERP owns. */
 export type SentTask = Omit<Task, 'status' | 'createdAt' | 'updatedAt' | 'version'>;
@@ -82,12 +82,12 @@ function checkProgress({ task, before }: TaskEdit, facts: Facts): Refusal | null
   const progress = facts.progress.get(task.id);
   if (!before || !progress) return null;
   if (progress.status === 'completed')
-    return refuse('version_conflict', 'status: The task is completed, so it can no longer change');
+    return conflict(changedFields(task, before).join(', '), 'Cannot change once the task is completed');
   if (progress.visited && task.checklistTemplateId !== before.checklistTemplateId)
-    return refuse('version_conflict', 'checklistTemplateId: Cannot change once the task has a visit');
+    return conflict('checklistTemplateId', 'Cannot change once the task has a visit');
   // Its approval would otherwise send one client's report to another.
   if (isFrozen(progress) && task.clientId !== before.clientId)
-    return refuse('version_conflict', 'clientId: Cannot change while the report awaits approval');
+    return conflict('clientId', 'Cannot change while the report awaits approval');
   return null;
 }
 

@@ -14,12 +14,7 @@ import { assigns, checkEdit, lockAndReadFacts, type SentTask, type TaskEdit } fr
 const schema = z.object({
   id: field.id,
   clientId: field.reference,
-  elevatorIds: z
-    .preprocess(
-      (given) => (typeof given === 'string' || typeof given === 'number' ? [given] : given),
-      field.list(field.id, erpLimits.elevatorsPerTask, 1),
-    )
-    .transform((ids) => [...new Set(ids)]),
+  elevatorIds: field.ids(erpLimits.elevatorsPerTask),
   assigneeId: field.reference,
   visitType: field.oneOf(visitTypes),
   scheduledAt: field.time,

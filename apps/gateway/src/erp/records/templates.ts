@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { refuse, type ChecklistTemplate } from '@emt/domain';
+import type { ChecklistTemplate } from '@emt/domain';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Context } from '../../context';
@@ -7,6 +7,7 @@ import { insertRows, rowsOf, writeTogether, type Statement } from '../../db/stat
 import { renewTasks } from '../../tasks/files';
 import { templateKey } from '../../tasks/templates';
 import { erpLimits } from '../limits';
+import { conflict } from './batch';
 import { checklistItem } from './checklist-item';
 import * as field from './fields';
 import type { Kind } from './kind';
@@ -14,7 +15,7 @@ import type { Kind } from './kind';
 const schema = z.object({
   id: field.id,
   version: field.numeric(z.int32().nonnegative()),
-  items: field.list(checklistItem, erpLimits.itemsPerTemplate, 1).superRefine((items, context) => {
+  items: field.list(checklistItem, erpLimits.itemsPerTemplate).superRefine((items, context) => {
     const keys = items.map(({ key }) => key);
     const repeat = keys.findIndex((key, place) => keys.indexOf(key) < place);
     if (repeat >= 0)
@@ -58,10 +59,7 @@ export const templateKind = ({ clock }: Pick<Context, 'clock'>): Kind<ChecklistT
         // Compared as it would be stored, since JSON leaves out the fields that are undefined.
         return !known || isDeepStrictEqual(known, JSON.parse(JSON.stringify(template)))
           ? null
-          : refuse(
-              'version_conflict',
-              'version: Exists with other items, and never changes. Push a higher one',
-            );
+          : conflict('version', 'Exists with other items, and never changes. Push a higher one');
       });
       const added = batch.records.filter((template) => !stored.has(keyOf(template)));
       if (added.length === 0) return;
