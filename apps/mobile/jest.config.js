@@ -18,6 +18,7 @@ const project = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/config'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join('|')})`, '/@react-native/babel-preset/'],
+  setupFiles: ['<rootDir>/test/hermes.ts'],
   clearMocks: true,
 });
 

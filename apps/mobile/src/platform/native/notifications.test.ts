@@ -6,16 +6,7 @@ import {
   showNotificationsWhileOpen,
 } from './notifications';
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(() => null),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-}));
+jest.mock('expo-notifications', () => jest.requireActual('../../../test/expo-notifications'));
 
 const tapOn = (taskId) => ({ notification: { request: { content: { data: { taskId } } } } });
 const firstCall = (mock) => mock.mock.invocationCallOrder[0];
