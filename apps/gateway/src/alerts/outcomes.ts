@@ -9,6 +9,9 @@ const retryDelaysMs = [5000, 30_000, 5 * 60_000];
 const giveUpAfterMs = 24 * 60 * 60 * 1000;
 const expiriesAtOnce = 500;
 
+/** Not `= 'pending'`, which would let the planner search the queue's whole index for one id. */
+const isPending = sql`state < 'sent'`;
+
 /** A webhook may have come before Meta's reply was recorded, so the state is never lowered. */
 export function recordSent(db: Db, delivery: QueuedDelivery, messageId: string, now: Date): Promise<void> {
   const change = sql`
@@ -26,7 +29,7 @@ export function recordFailure(db: Db, delivery: QueuedDelivery, failure: Failure
       : sql`due_at = ${new Date(now.getTime() + delayMs)}`;
   const change = sql`
     update deliveries set ${next}, tries = ${delivery.tries + 1}, updated_at = ${now}
-    where id = ${delivery.id} and resends = ${delivery.resends} and state < 'sent'`;
+    where id = ${delivery.id} and resends = ${delivery.resends} and ${isPending}`;
   return changeDeliveries(db, [delivery.taskId], change, now);
 }
 
@@ -46,7 +49,7 @@ export async function expireOverdue(
   const failure: Failure = { cause: 'expired', metaCode: null };
   const change = sql`
     update deliveries set state = 'failed', failure = ${JSON.stringify(failure)}, updated_at = ${now}
-    where id = any(${rows.map(({ id }) => id)}) and state < 'sent' and queued_at <= ${cutoff}`;
+    where id = any(${rows.map(({ id }) => id)}) and ${isPending} and queued_at <= ${cutoff}`;
   const taskIds = rows.map(({ taskId }) => taskId);
   await database.transaction((db) => changeDeliveries(db, taskIds, change, now));
   log.warn({ count: rows.length }, 'alerts were given up after 24 h');

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { Db } from '../db/connection';
-import type { Statement } from '../db/statements';
 import type { Settings } from '../settings';
 import { stillAddressed } from './audiences';
 import type { QueuedDelivery } from './delivery';
@@ -21,16 +20,6 @@ export interface Turn {
   /** Null if what was due has been settled some other way. */
   delivery: (QueuedDelivery & { stillAddressed: boolean }) | null;
 }
-
-/** What goes next to the row of `recipients` at hand. One that awaits a retry holds back only its own task's. */
-const nextDelivery = (now: Date): Statement => sql`
-  select * from deliveries next
-  where recipient = recipients.recipient and state = 'pending' and due_at <= ${now}
-    and (kind <> 'report' or document is not null)
-    and seq = (
-      select min(seq) filter (where recipient = next.recipient and state = 'pending' and urgent = next.urgent)
-      from deliveries where task_id = next.task_id)
-  order by urgent desc, seq limit 1`;
 
 async function admitWakeups(db: Db, now: Date): Promise<void> {
   await sql`
@@ -57,7 +46,7 @@ export async function takeTurns(settings: Settings, db: Db, count: number, now: 
       select to_json(delivery) from (
         select id, task_id as "taskId", kind, facts, recipient, language, document, tries, resends,
           ${stillAddressed(settings)} as "stillAddressed"
-        from (${nextDelivery(now)}) next) delivery) as delivery`.execute(db);
+        from next_delivery(recipients.recipient, ${now}) next) delivery) as delivery`.execute(db);
   return rows;
 }
 
@@ -80,7 +69,7 @@ export async function endTurn(db: Db, turn: Turn, spent: Spent, now: Date): Prom
   await sql`
     update recipients set
       urgent = coalesce((select urgent from ${pending} order by urgent desc, seq limit 1), false),
-      due_at = case when (select true from (${nextDelivery(now)}) next) then free_at else (
+      due_at = case when exists (select from next_delivery(recipients.recipient, ${now})) then free_at else (
         select min(greatest(due_at, recipients.free_at)) from ${pending} and due_at > ${now}) end
     where recipient = ${turn.recipient}`.execute(db);
 }
