@@ -1,8 +1,19 @@
 import type { Download } from '@emt/client';
 import { expect, test } from 'vitest';
 import { hourMs, minuteMs } from '../support/clock';
-import { entriesIn, hanging, htmlPage, offline, once, refusing, where, working, type Link } from './links';
-import { must, onSite, useWorld } from './world';
+import {
+  entriesIn,
+  hanging,
+  htmlPage,
+  offline,
+  on,
+  once,
+  refusing,
+  where,
+  working,
+  type Link,
+} from './links';
+import { must, onSite, photoOf, useWorld } from './world';
 
 const setUp = useWorld();
 
@@ -134,6 +145,17 @@ test.each(['known', 'forgotten'])(
     expect(phone.client.refused.get()).toHaveLength(1);
   },
 );
+
+test('a reset leaves a stub for a task that it drops with a file still unsent', async () => {
+  const { gateway, erp, team, task, phone } = await setUp();
+  phone.link = on('/media', offline);
+  await must(phone.capture(task.id, 'before', await photoOf()));
+  await phone.sync();
+  await erp.save('tasks', { ...task, assigneeId: team.colleague.id });
+  await gateway.query('delete from sync_cursors');
+  await phone.sync();
+  expect(phone.client.stubs.get()).toMatchObject([{ taskId: task.id, reason: 'reassigned' }]);
+});
 
 test('a cancelled task leaves a stub on its assignee’s phone alone, until it is restored', async () => {
   const { erp, team, task, phone, phoneOf } = await setUp();

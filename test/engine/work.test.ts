@@ -1,3 +1,4 @@
+import { nameOf } from '@emt/domain';
 import { expect, test, vi } from 'vitest';
 import { minuteMs } from '../support/clock';
 import { offline, working } from './links';
@@ -51,6 +52,16 @@ test('a submitted task takes no more work on the phone', async () => {
   expect(await phone.client.work.answer(task.id, lift, 'lining', 6)).toEqual(frozen);
   expect(await phone.capture(task.id, 'after', await photoOf())).toEqual(frozen);
   expect(phone.disk.mediaPaths()).toHaveLength(2);
+});
+
+test('an approval made offline names its supervisor', async () => {
+  const { team, task, phone, phoneOf } = await setUp();
+  await phone.visit(task);
+  await phone.sync();
+  const desk = await phoneOf(team.supervisor);
+  desk.link = offline;
+  await must(desk.client.work.changeStatus(task.id, 'approve'));
+  expect(nameOf(desk.file(task.id), team.supervisor.id)).toBe(team.supervisor.name);
 });
 
 test('a double tap makes one status change', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { hashSync } from '@node-rs/argon2';
 import { password } from '../support/api';
 import { site, template } from '../support/company';
 import type { TestGateway } from '../support/gateway';
@@ -12,9 +13,12 @@ const strangers = { supervisor: 'OMAR', technician: 'PRIYA' };
 /** The ERP edits only the tasks of the busy site, so at the quiet one the gateway has no excuse for a refusal. */
 const sites = ['quiet', 'busy'];
 
+/** At its real cost, checking passwords would take a quarter of a run. */
+const cheapHash = hashSync(password, { memoryCost: 8, timeCost: 1 });
+
 /** The ERP, with its own copy of every record. */
-export async function openOffice({ erp, now }: TestGateway, random: Random) {
-  const person = (id: string, supervisorId: string | null, signsIn = true) => ({
+export async function openOffice({ erp, now, query }: TestGateway, random: Random) {
+  const person = (id: string, supervisorId: string | null) => ({
     id,
     employeeCode: id,
     name: `${id} by name`,
@@ -22,7 +26,6 @@ export async function openOffice({ erp, now }: TestGateway, random: Random) {
     supervisorId,
     language: 'en',
     active: true,
-    password: signsIn ? password : undefined,
   });
   const clients = sites.map((id, index) => ({
     id,
@@ -92,9 +95,10 @@ export async function openOffice({ erp, now }: TestGateway, random: Random) {
   await erp.save('employees', [
     person(supervisor, null),
     ...technicians.map((id) => person(id, supervisor)),
-    person(strangers.supervisor, null, false),
-    person(strangers.technician, strangers.supervisor, false),
+    person(strangers.supervisor, null),
+    person(strangers.technician, strangers.supervisor),
   ]);
+  await query(`update employees set password_hash = '${cheapHash}'`);
   await pushRecords();
   await save(
     newTask(0, 'quiet', strangers.technician),

@@ -66,14 +66,14 @@ function* eachAcceptedTapLeavesItsRecord({ ledger }: Scene, outcome: Outcome) {
 }
 
 function* noRecordComesFromNowhere(_scene: Scene, { files, accepted }: Outcome) {
+  // A check-out carries its whole visit, so it brings back a check-in that a restore lost.
+  const made = new Set(
+    accepted.map(({ by, taskId, mark, leaves }) => `${by} ${taskId} ${leaves?.fields.arriveAt ?? mark}`),
+  );
   for (const file of files.values()) {
     for (const name of collections) {
       for (const row of file[name]) {
-        if (
-          !accepted.some(
-            ({ mark, by, taskId }) => mark === markOfRow(row) && by === row.by && taskId === file.id,
-          )
-        )
+        if (!made.has(`${row.by} ${file.id} ${markOfRow(row)}`))
           yield `${file.id} has ${name} of ${markOfRow(row)} that nobody made`;
       }
     }

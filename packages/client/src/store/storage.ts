@@ -27,7 +27,8 @@ export interface Storage {
 }
 
 /** SQLite, the phones' file systems and the browser's each have their own words for it. */
-const isOutOfSpace = (fault: unknown): boolean => /disk is full|disk I\/O|space|quota/i.test(String(fault));
+const isOutOfSpace = (fault: unknown): boolean =>
+  /disk is full|disk I\/O|\bspace\b|quota/i.test(String(fault));
 
 export async function openStorage(ports: Ports, name: string, onCommit?: () => void): Promise<Storage> {
   const { files, clock } = ports;

@@ -36,13 +36,18 @@ function isAssigneesWork({ entry }: Queued): boolean {
 function stubsAfterReset(store: WorkStore, isGone: (taskId: string) => boolean): TaskStub[] {
   const refused = store.all('refused').filter((row) => store.get('tasks', taskIdOf(row)));
   const cancelled = new Set(refused.filter(({ failure }) => failure.reason === 'cancelled').map(taskIdOf));
-  return [...store.all('acknowledged'), ...store.all('outbox'), ...refused]
-    .filter((queued) => isGone(taskIdOf(queued)) && isAssigneesWork(queued))
-    .filter((queued) => store.get('tasks', taskIdOf(queued))?.status !== 'completed')
-    .map((queued) => ({
-      taskId: taskIdOf(queued),
-      clientName: queued.clientName,
-      reason: cancelled.has(taskIdOf(queued)) ? 'cancelled' : 'reassigned',
+  const entries = [...store.all('acknowledged'), ...store.all('outbox'), ...refused].filter(isAssigneesWork);
+  const clientNames = new Map(entries.map((queued) => [taskIdOf(queued), queued.clientName]));
+  for (const { taskId } of store.all('uploads')) {
+    const task = store.get('tasks', taskId);
+    if (task) clientNames.set(taskId, task.client.name);
+  }
+  return [...clientNames]
+    .filter(([taskId]) => isGone(taskId) && store.get('tasks', taskId)?.status !== 'completed')
+    .map(([taskId, clientName]) => ({
+      taskId,
+      clientName,
+      reason: cancelled.has(taskId) ? 'cancelled' : 'reassigned',
     }));
 }
 

@@ -63,6 +63,14 @@ export function createViews(store: WorkStore, employee: () => Employee): Views {
     templates: store.all('templates').filter((template) => template.id === base.checklistTemplateId),
   });
 
+  /** A file names a supervisor only once their decision has reached the gateway. */
+  function withAuthor(file: TaskFile): TaskFile {
+    const { id, name } = employee();
+    return file.people.some((person) => person.id === id)
+      ? file
+      : { ...file, people: [...file.people, { id, name }] };
+  }
+
   /** Goes on from the last replay where it can, so that a tap applies one entry however many are queued. */
   function replay(base: TaskFileData, last: Replay | undefined): Replay {
     const actor = actorFor(employee(), base);
@@ -74,7 +82,7 @@ export function createViews(store: WorkStore, employee: () => Employee): Views {
     const file = entries
       .slice(continues ? last.entries.length : 0)
       .reduce(
-        (soFar, { entry }) => apply(soFar, entry, actor).file,
+        (soFar, { entry }) => apply(withAuthor(soFar), entry, actor).file,
         continues ? last.view.file : withTemplates(base),
       );
     const sync = syncOf(base.id);
