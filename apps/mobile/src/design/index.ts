@@ -11,7 +11,7 @@ export { Directed, Inline, Stack } from './layout';
 export { List, type ListSection } from './list';
 export { Plate, Rows, Section } from './plate';
 export { Fact, Row } from './row';
-export { Screen } from './screen';
+export { BlankScreen, Screen } from './screen';
 export { Split } from './split';
 export { EmptyState, ErrorState, LoadingState } from './states';
 export { Switch } from './switch';

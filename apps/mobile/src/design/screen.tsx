@@ -101,6 +101,18 @@ export function Screen({
   );
 }
 
+/** A frame with an unlit header, for a state that has no title. It needs no navigator around it. */
+export function BlankScreen({ children }: { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.ground }]}>
+      <View style={{ height: top + size.mainButton, backgroundColor: colors.window }} />
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { minHeight: size.mainButton, flexDirection: 'row', alignItems: 'center', padding: space.xs },

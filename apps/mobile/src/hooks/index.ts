@@ -1,5 +1,6 @@
 export { useAccount } from './account';
 export { describeFailure, useCommand, useShowFailure } from './failure';
+export { useLiveInView } from './in-view';
 export { useLanguage, type Wording } from './language';
 export { useLeaveGuard } from './leave-guard';
 export { useNowMs } from './now';

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { isOwn } from '../features/tasks/task-files';
 import { useClient } from '../hooks';
 import { useAppNavigation } from './routes';
 
@@ -9,7 +10,7 @@ export function useOpenTask(): (taskId: string) => void {
   return useCallback(
     (taskId) => {
       const view = client.task(taskId).get();
-      navigation.navigate(view && view.file.assigneeId === view.actor.id ? 'Task' : 'Review', { taskId });
+      navigation.navigate(view && isOwn(view) ? 'Task' : 'Review', { taskId });
     },
     [client, navigation],
   );

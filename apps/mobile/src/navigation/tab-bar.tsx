@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, size, space, Text, Touchable, useTheme, type Glyph } from '../design';
 import { awaitsDecision } from '../features/approvals/queue';
-import { useAccount, useClient, useLanguage, useLive } from '../hooks';
+import { useAccount, useClient, useLanguage, useLiveInView } from '../hooks';
 import type { TabRoutes } from './routes';
 
 const icons: Record<keyof TabRoutes, Glyph> = {
@@ -25,7 +25,7 @@ const labelScaleLimit = 1.15;
 function WaitingCount({ rail }: { rail: boolean }): ReactNode {
   const { format } = useLanguage();
   const { colors } = useTheme();
-  const count = useLive(useClient().tasks).filter(awaitsDecision).length;
+  const count = useLiveInView(useClient().tasks).filter(awaitsDecision).length;
   if (count === 0) return null;
   return (
     <View style={[styles.count, !rail && styles.onIcon, { backgroundColor: colors.brand }]}>

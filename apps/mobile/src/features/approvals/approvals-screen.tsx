@@ -1,7 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useMemo, useState, type ReactNode } from 'react';
 import { EmptyState, IconButton, List, Screen, Split, useIsWide } from '../../design';
-import { useClient, useLanguage, useLive, useToggled } from '../../hooks';
+import { useClient, useLanguage, useLiveInView, useToggled } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { Review } from '../review/review';
 import { OnceLoaded } from '../sync/once-loaded';
@@ -17,7 +17,7 @@ export function ApprovalsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const wide = useIsWide();
   const syncNow = useSyncNow();
-  const views = useLive(useClient().tasks);
+  const views = useLiveInView(useClient().tasks);
   const queue = useMemo(() => queueOf(views), [views]);
   const [unticked, toggleTick] = useToggled();
   // Held in state, so that a graver task's arrival never swaps the one that is being read.

@@ -1,25 +1,8 @@
-import type { Client, Result } from '@emt/client';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { Button, showToast, useConfirm } from '../../design';
 import { useClient, useCommand, useLanguage } from '../../hooks';
-import { queueOf } from './queue';
-
-/** Gives the number approved. A sync may bring an exception while the question is open, and that task then waits. */
-export async function approveClean(
-  client: Pick<Client, 'task' | 'work'>,
-  taskIds: readonly string[],
-): Promise<Result<number>> {
-  let count = 0;
-  for (const taskId of taskIds) {
-    const view = client.task(taskId).get();
-    if (!view || !queueOf([view])[0]?.clean) continue;
-    const result = await client.work.changeStatus(taskId, 'approve');
-    if (!result.ok) return result;
-    count += 1;
-  }
-  return { ok: true, value: count };
-}
+import { approveClean } from './queue';
 
 export function ApproveTogether({ taskIds }: { taskIds: readonly string[] }): ReactNode {
   const client = useClient();

@@ -1,4 +1,4 @@
-import type { TaskView } from '@emt/client';
+import type { Client, Result, TaskView } from '@emt/client';
 import { checkMover, exceptions, exceptionsOf, movesFor, type Exception, type TaskFile } from '@emt/domain';
 import { submittedAtOf } from '../tasks/day';
 
@@ -39,4 +39,20 @@ export function queueOf(views: readonly TaskView[]): Submission[] {
 export function nextAfter(queue: readonly Pick<Submission, 'id'>[], taskId: string): string | undefined {
   const index = queue.findIndex(({ id }) => id === taskId);
   return (queue[index + 1] ?? queue.find(({ id }) => id !== taskId))?.id;
+}
+
+/** Gives the number approved. A sync may bring an exception while the question is open, and that task then waits. */
+export async function approveClean(
+  client: Pick<Client, 'task' | 'work'>,
+  taskIds: readonly string[],
+): Promise<Result<number>> {
+  let count = 0;
+  for (const taskId of taskIds) {
+    const view = client.task(taskId).get();
+    if (!view || !queueOf([view])[0]?.clean) continue;
+    const result = await client.work.changeStatus(taskId, 'approve');
+    if (!result.ok) return result;
+    count += 1;
+  }
+  return { ok: true, value: count };
 }

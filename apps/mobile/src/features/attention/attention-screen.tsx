@@ -30,7 +30,7 @@ function ProblemRow({ id, taskId, clientName, at, reason, entry }: Problem): Rea
   return (
     <Row
       title={clientName || record}
-      detail={`${entry?.op === 'delete' ? t('attention.removal', { record }) : record} · ${format.dateTime(at)}`}
+      detail={`${entry?.op === 'delete' ? t('attention.removal', { record }) : record}\n${format.dateTime(at)}`}
     >
       <Stack>
         {content ? <Text selectable>{content}</Text> : null}

@@ -1,7 +1,7 @@
 import type { FailureReason } from '@emt/client';
 import type { Entry } from '@emt/domain';
 import { useMemo } from 'react';
-import { useClient, useLive } from '../../hooks';
+import { useClient, useLiveInView } from '../../hooks';
 
 export interface Problem {
   id: string;
@@ -16,9 +16,9 @@ export interface Problem {
 /** What needs attention: the entries that the gateway refused, and the files that failed. */
 export function useProblems(): Problem[] {
   const client = useClient();
-  const refused = useLive(client.refused);
-  const uploads = useLive(client.uploads);
-  const views = useLive(client.tasks);
+  const refused = useLiveInView(client.refused);
+  const uploads = useLiveInView(client.uploads);
+  const views = useLiveInView(client.tasks);
 
   return useMemo(
     () => [

@@ -6,7 +6,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Inline, List, Row, Screen, SearchBar, space, useConfirm } from '../../design';
-import { useClient, useCommand, useLanguage } from '../../hooks';
+import { useAccount, useClient, useCommand, useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { OnceRead } from '../sync/once-read';
 import { SyncStrips } from '../sync/sync-strips';
@@ -19,6 +19,7 @@ import { useDevices } from './use-devices';
 function DeviceRow({ device }: { device: Device }): ReactNode {
   const { online } = useClient();
   const { t, format } = useLanguage();
+  const own = useAccount().employee.id === device.employeeId;
   const queries = useQueryClient();
   const confirm = useConfirm();
   const { run } = useCommand();
@@ -42,10 +43,13 @@ function DeviceRow({ device }: { device: Device }): ReactNode {
 
   return (
     <View role="group" aria-label={name}>
-      <Row title={name} detail={format.code(model ? `${employeeCode} · ${model}` : employeeCode)}>
+      <Row
+        title={own ? t('devices.own') : name}
+        detail={format.code(model ? `${employeeCode} · ${model}` : employeeCode)}
+      >
         <DeviceFacts device={device} />
         <Inline wrap style={styles.deeds}>
-          {device.status === 'bound' && (
+          {device.status === 'bound' && !own && (
             <Button grow icon={Ban} label={t('devices.block')} onPress={() => ask('block')} />
           )}
           <Button grow icon={Unlink} label={t('devices.unbind')} onPress={() => ask('unbind')} />

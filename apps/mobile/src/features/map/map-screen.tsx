@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { Badge, Badges, EmptyState, List, Row, Screen, Strip } from '../../design';
-import { useClient, useLanguage, useLive, usePlatform, useToday } from '../../hooks';
+import { useClient, useLanguage, useLiveInView, usePlatform, useToday } from '../../hooks';
 import { useOpenTask } from '../../navigation/open-task';
 import { OnceLoaded } from '../sync/once-loaded';
 import { workOfDay } from '../tasks/day';
@@ -15,7 +15,7 @@ import { SiteMap } from './site-map';
 export function MapScreen(): ReactNode {
   const { Map } = usePlatform();
   const { t } = useLanguage();
-  const offline = useLive(useClient().sync).state === 'offline';
+  const offline = useLiveInView(useClient().sync).state === 'offline';
   const today = useToday();
   const all = useTaskFiles('all');
   const files = useMemo(() => workOfDay(all, today), [all, today]);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Row, Rows, Section, Text } from '../../design';
 import { useLanguage, type Wording } from '../../hooks';
 import { answerText } from '../checklist/wording';
+import { FindingFacts } from '../findings/finding-facts';
 import { Gallery } from '../media/gallery';
 
 interface LateRecord {
@@ -10,6 +11,9 @@ interface LateRecord {
   by: string;
   content: string;
 }
+
+const labelOf = (file: TaskFile, elevatorId: string | null): string =>
+  file.elevators.find(({ id }) => id === elevatorId)?.label ?? '';
 
 function lateRecordsOf(file: TaskFile, wording: Wording): LateRecord[] {
   const { t, format, language } = wording;
@@ -20,8 +24,7 @@ function lateRecordsOf(file: TaskFile, wording: Wording): LateRecord[] {
   ): LateRecord[] =>
     rows
       .filter((row) => row.late)
-      .map((row) => ({ entity, by: row.by, content: say(row).filter(Boolean).join('\n') }));
-  const elevator = (id: string | null): string => file.elevators.find((each) => each.id === id)?.label ?? '';
+      .map((row) => ({ entity, by: row.by, content: say(row).filter(Boolean).join(' – ') }));
 
   return [
     ...late('visit', file.visits, (visit) => [format.dateTime(visit.arriveAt)]),
@@ -30,25 +33,19 @@ function lateRecordsOf(file: TaskFile, wording: Wording): LateRecord[] {
       file.visits.map((visit) => ({ ...visit, late: visit.departLate })),
       ({ departAt }) => [departAt ? format.dateTime(departAt) : ''],
     ),
-    ...late('scan', file.scans, (scan) => [elevator(scan.elevatorId), format.dateTime(scan.scannedAt)]),
+    ...late('scan', file.scans, (scan) => [labelOf(file, scan.elevatorId), format.dateTime(scan.scannedAt)]),
     ...late('answer', file.answers, ({ elevatorId, itemKey, value }) => {
       const item = templateOf(file)?.items.find(({ key }) => key === itemKey);
       return [
-        elevator(elevatorId),
+        labelOf(file, elevatorId),
         labelIn(item?.label ?? {}, language),
         answerText(item ?? {}, value, wording),
       ];
     }),
     ...late('workNote', file.workNotes, (note) => [note.text]),
-    ...late('finding', file.findings, ({ elevatorId, severity, component, note }) => [
-      elevator(elevatorId),
-      t(`severity.${severity}`),
-      component ? t(`component.${component}`) : '',
-      note,
-    ]),
-    ...late('repair', file.repairs, ({ finding }) => [elevator(finding.elevatorId), finding.note]),
+    ...late('repair', file.repairs, ({ finding }) => [labelOf(file, finding.elevatorId), finding.note]),
     ...late('serviceState', file.serviceStates, (state) => [
-      elevator(state.elevatorId),
+      labelOf(file, state.elevatorId),
       t(state.outOfService ? 'exception.out_of_service' : 'moment.restoredAt'),
     ]),
     ...late('hold', file.holds, (hold) => [t(`holdReason.${hold.reason}`), hold.note]),
@@ -63,12 +60,18 @@ export function LateEvidence({ file }: { file: TaskFile }): ReactNode {
   const wording = useLanguage();
   const { t } = wording;
   const records = lateRecordsOf(file, wording);
+  const findings = file.findings.filter((finding) => finding.late);
   const media = file.media.filter((item) => item.late || item.fileLate);
-  if (records.length + media.length === 0) return null;
+  if (records.length + findings.length + media.length === 0) return null;
   return (
     <Section title={t('review.late')}>
-      {records.length > 0 && (
+      {records.length + findings.length > 0 && (
         <Rows>
+          {findings.map((finding) => (
+            <FindingFacts key={finding.id} finding={finding} fixed={false} media={[]}>
+              <Text>{labelOf(file, finding.elevatorId)}</Text>
+            </FindingFacts>
+          ))}
           {records.map(({ entity, by, content }, index) => (
             <Row key={index} title={t(`entity.${entity}`)} detail={nameOf(file, by)}>
               <Text selectable>{content}</Text>

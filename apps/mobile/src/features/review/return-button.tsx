@@ -10,7 +10,7 @@ import {
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { Banner, Button, Choice, Dialog, FormField } from '../../design';
+import { Banner, Button, Choice, Dialog, FormField, Inline } from '../../design';
 import { describeFailure, useLanguage } from '../../hooks';
 
 interface ReturnButtonProps {
@@ -42,14 +42,16 @@ export function ReturnButton({ file, onReturn }: ReturnButtonProps): ReactNode {
           footer={
             <>
               {failure && <Banner tone="danger" {...describeFailure(t, failure)} />}
-              <Button
-                kind="main"
-                icon={Undo2}
-                label={t('review.returnConfirm')}
-                busy={formState.isSubmitting}
-                onPress={send}
-              />
-              <Button label={t('common.cancel')} onPress={() => setOpen(false)} />
+              <Inline wrap>
+                <Button grow label={t('common.cancel')} onPress={() => setOpen(false)} />
+                <Button
+                  grow
+                  kind="main"
+                  label={t('review.returnConfirm')}
+                  busy={formState.isSubmitting}
+                  onPress={send}
+                />
+              </Inline>
             </>
           }
         >

@@ -1,14 +1,14 @@
 import type { TaskView } from '@emt/client';
 import { collections } from '@emt/domain';
 import { useQuery } from '@tanstack/react-query';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { EmptyState, Screen } from '../../design';
+import { Screen } from '../../design';
 import { useClient, useLanguage, useLive, valueOf } from '../../hooks';
 import { awaitsDecision } from '../approvals/queue';
 import { ReportPdfButton } from '../report/report-pdf-button';
 import { ReportWork, useReport } from '../report/report-view';
 import { OnceRead } from '../sync/once-read';
+import { NothingOpen } from '../tasks/nothing-open';
 import { Decision, type OnNext } from './decision';
 import { Deliveries } from './deliveries';
 import { LateEvidence } from './late-evidence';
@@ -19,13 +19,7 @@ import { StatusHistory } from './status-history';
 
 /** A task in any status, to be read and decided on. It fills a screen of its own, or the pane beside a list. */
 export function Review({ taskId, onNext }: { taskId: string | undefined; onNext?: OnNext }): ReactNode {
-  const { t } = useLanguage();
-  if (taskId !== undefined) return <ReviewOf key={taskId} taskId={taskId} onNext={onNext} />;
-  return (
-    <Screen title={t('review.title')}>
-      <EmptyState icon={FileText} tone="quiet" title={t('review.choose')} />
-    </Screen>
-  );
+  return taskId === undefined ? <NothingOpen /> : <ReviewOf key={taskId} taskId={taskId} onNext={onNext} />;
 }
 
 function ReviewOf({ taskId, onNext }: { taskId: string; onNext?: OnNext }): ReactNode {

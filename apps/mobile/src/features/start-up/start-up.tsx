@@ -1,7 +1,5 @@
 import { Component, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ErrorState, LoadingState, size, Stack, useTheme } from '../../design';
+import { BlankScreen, ErrorState, LoadingState } from '../../design';
 import { useClient, useLanguage, usePlatform } from '../../hooks';
 
 type Trouble = 'alreadyOpen' | 'unreadable' | 'crashed';
@@ -27,8 +25,6 @@ export function StartUp({ children }: { children: ReactNode }): ReactNode {
   const client = useClient();
   const platform = usePlatform();
   const { t, language } = useLanguage();
-  const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
   const [stage, setStage] = useState<'starting' | 'ready' | Trouble>('starting');
 
   useEffect(() => platform.announceLanguage(language), [platform, language]);
@@ -44,8 +40,7 @@ export function StartUp({ children }: { children: ReactNode }): ReactNode {
 
   if (stage === 'ready') return <ErrorBoundary onError={() => setStage('crashed')}>{children}</ErrorBoundary>;
   return (
-    <Stack grow style={{ backgroundColor: colors.ground }}>
-      <View style={{ height: top + size.mainButton, backgroundColor: colors.window }} />
+    <BlankScreen>
       {stage === 'starting' ? (
         <LoadingState />
       ) : (
@@ -55,6 +50,6 @@ export function StartUp({ children }: { children: ReactNode }): ReactNode {
           onRetry={() => setStage('starting')}
         />
       )}
-    </Stack>
+    </BlankScreen>
   );
 }

@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { Strip } from '../../design';
-import { useAccount, useClient, useLanguage, useLive } from '../../hooks';
+import { useAccount, useClient, useLanguage, useLiveInView } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { useProblems } from '../attention/problems';
 
@@ -12,7 +12,7 @@ export function SyncStrips(): ReactNode {
   const { t } = useLanguage();
   const navigation = useAppNavigation();
   const expired = useAccount().state === 'expired';
-  const offline = useLive(client.sync).state === 'offline';
+  const offline = useLiveInView(client.sync).state === 'offline';
   const count = useProblems().length;
   return (
     <>

@@ -1,9 +1,9 @@
 import type { TaskView } from '@emt/client';
 import type { TaskFile } from '@emt/domain';
 import { useMemo } from 'react';
-import { useClient, useLive } from '../../hooks';
+import { useClient, useLiveInView } from '../../hooks';
 
-const isOwn = ({ file, actor }: TaskView): boolean => file.assigneeId === actor.id;
+export const isOwn = ({ file, actor }: TaskView): boolean => file.assigneeId === actor.id;
 
 const scopes = {
   own: isOwn,
@@ -13,7 +13,7 @@ const scopes = {
 
 /** The tasks on this phone that still stand. */
 export function useTaskFiles(scope: keyof typeof scopes): TaskFile[] {
-  const views = useLive(useClient().tasks);
+  const views = useLiveInView(useClient().tasks);
   return useMemo(
     () => views.filter((view) => !view.file.cancelled && scopes[scope](view)).map((view) => view.file),
     [views, scope],

@@ -4,21 +4,29 @@ import { StyleSheet } from 'react-native';
 import { Badges, Indicator, Inline, space, Text, Touchable, useTheme } from '../../design';
 import { useClient, useLanguage, useLive, useToday } from '../../hooks';
 import { ConditionBadges, StatusBadge, SyncBadge, VisitTypeBadge } from './task-badges';
+import { isOwn } from './task-files';
 
 interface TaskRowProps {
   taskId: string;
   onOpen: (taskId: string) => void;
   selected?: boolean;
+  /** The list already says whose task it is. */
+  underName?: boolean;
 }
 
 /** Watches its own task, so that a change to one task draws one row. */
-export const TaskRow = memo(function TaskRow({ taskId, onOpen, selected }: TaskRowProps): ReactNode {
+export const TaskRow = memo(function TaskRow({
+  taskId,
+  onOpen,
+  selected,
+  underName,
+}: TaskRowProps): ReactNode {
   const { format } = useLanguage();
   const { colors } = useTheme();
   const { startMs, endMs } = useToday();
   const view = useLive(useClient().task(taskId));
   if (!view) return null;
-  const { file, actor, sync } = view;
+  const { file, sync } = view;
   const atMs = Date.parse(file.scheduledAt);
 
   return (
@@ -35,7 +43,7 @@ export const TaskRow = memo(function TaskRow({ taskId, onOpen, selected }: TaskR
       </Inline>
       <Inline style={styles.line}>
         <Text variant="caption" color="quiet" numberOfLines={1} style={styles.words}>
-          {file.assigneeId === actor.id ? file.client.address : nameOf(file, file.assigneeId)}
+          {isOwn(view) || underName ? file.client.address : nameOf(file, file.assigneeId)}
         </Text>
         {(atMs < startMs || atMs >= endMs) && (
           <Text variant="caption" color="quiet">
@@ -47,14 +55,15 @@ export const TaskRow = memo(function TaskRow({ taskId, onOpen, selected }: TaskR
         <VisitTypeBadge visitType={file.visitType} />
         <StatusBadge status={file.status} />
         <ConditionBadges file={file} />
-        <SyncBadge sync={sync} />
+        {/* This device cannot vouch for what someone else's phone has sent. */}
+        {(isOwn(view) || sync !== 'sent') && <SyncBadge sync={sync} />}
       </Badges>
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { padding: space.md, gap: 2 },
+  row: { paddingHorizontal: space.gutter, paddingVertical: space.md, gap: 2 },
   line: { alignItems: 'flex-start' },
   words: { flex: 1 },
 });

@@ -19,6 +19,8 @@ import {
   Screen,
   SearchBar,
   Segments,
+  Split,
+  useIsWide,
   type ListSection,
 } from '../../design';
 import { useAccount, useClient, useCommand, useLanguage, useLive, useToday } from '../../hooks';
@@ -28,8 +30,10 @@ import { OnceLoaded } from '../sync/once-loaded';
 import { useSyncNow } from '../sync/sync-now';
 import { SyncStrips } from '../sync/sync-strips';
 import { NoMatches } from './no-matches';
+import { NothingOpen } from './nothing-open';
 import { matching, taskSearchKey } from './search';
 import { idOf, useTaskFiles } from './task-files';
+import { TaskPane } from './task-pane';
 import { TaskRow } from './task-row';
 
 const segments = ['active', 'completed'] as const;
@@ -67,76 +71,89 @@ export function TasksScreen(): ReactNode {
   const [typed, setTyped] = useState<string | null>(null);
   const query = useDeferredValue(typed ?? '');
   const sections = useSections(segment, query);
+  const wide = useIsWide();
+  const [openId, setOpenId] = useState<string>();
   const renderItem = useCallback(
-    (file: TaskFile) => <TaskRow taskId={file.id} onOpen={openTask} />,
-    [openTask],
+    ({ id }: TaskFile) => (
+      <TaskRow taskId={id} selected={wide && id === openId} onOpen={wide ? setOpenId : openTask} />
+    ),
+    [wide, openId, openTask],
   );
 
   return (
-    <Screen
-      title={t('tab.Tasks')}
-      scroll={false}
-      actions={
-        <>
-          {typed === null ? (
-            <IconButton
-              icon={Search}
-              color="indicator"
-              label={t('search.open')}
-              onPress={() => setTyped('')}
-            />
-          ) : (
-            <IconButton icon={X} color="indicator" label={t('search.close')} onPress={() => setTyped(null)} />
-          )}
-          <IconButton color="indicator" {...syncNow} />
-        </>
-      }
-      top={
-        <>
-          {typed !== null && (
-            <SearchBar autoFocus label={t('tasks.search')} value={typed} onChangeText={setTyped} />
-          )}
-          <Segments
-            options={segments.map((value) => ({ value, label: t(`tasks.${value}`) }))}
-            value={segment}
-            onChange={setSegment}
-          />
-          <SyncStrips />
-        </>
-      }
+    <Split
+      detail={openId === undefined ? <NothingOpen /> : <TaskPane taskId={openId} onSwitch={setOpenId} />}
     >
-      <List
-        key={segment}
-        query={query}
-        sections={sections}
-        keyOf={idOf}
-        renderItem={renderItem}
-        refresh={syncNow}
-        header={
-          segment === 'active' &&
-          stubs.length > 0 && (
-            <Rows>
-              {stubs.map((stub) => (
-                <StubRow key={stub.taskId} {...stub} />
-              ))}
-            </Rows>
-          )
-        }
-        empty={<OnceLoaded>{query.trim() ? <NoMatches /> : <NoTasks segment={segment} />}</OnceLoaded>}
-        footer={
-          segment === 'completed' && (
-            <Rows>
-              <Row
-                icon={Archive}
-                title={t('archive.title')}
-                detail={t('archive.detail')}
-                onPress={() => navigation.navigate('Archive', { query })}
+      <Screen
+        title={t('tab.Tasks')}
+        scroll={false}
+        actions={
+          <>
+            {typed === null ? (
+              <IconButton
+                icon={Search}
+                color="indicator"
+                label={t('search.open')}
+                onPress={() => setTyped('')}
               />
-            </Rows>
-          )
+            ) : (
+              <IconButton
+                icon={X}
+                color="indicator"
+                label={t('search.close')}
+                onPress={() => setTyped(null)}
+              />
+            )}
+            <IconButton color="indicator" {...syncNow} />
+          </>
         }
-      />
-    </Screen>
+        top={
+          <>
+            {typed !== null && (
+              <SearchBar autoFocus label={t('tasks.search')} value={typed} onChangeText={setTyped} />
+            )}
+            <Segments
+              options={segments.map((value) => ({ value, label: t(`tasks.${value}`) }))}
+              value={segment}
+              onChange={setSegment}
+            />
+            <SyncStrips />
+          </>
+        }
+      >
+        <List
+          key={segment}
+          query={query}
+          sections={sections}
+          keyOf={idOf}
+          renderItem={renderItem}
+          refresh={syncNow}
+          header={
+            segment === 'active' &&
+            stubs.length > 0 && (
+              <Rows>
+                {stubs.map((stub) => (
+                  <StubRow key={stub.taskId} {...stub} />
+                ))}
+              </Rows>
+            )
+          }
+          empty={<OnceLoaded>{query.trim() ? <NoMatches /> : <NoTasks segment={segment} />}</OnceLoaded>}
+          footer={
+            segment === 'completed' && (
+              <Rows>
+                <Row
+                  icon={Archive}
+                  title={t('archive.title')}
+                  detail={t('archive.detail')}
+                  onPress={() => navigation.navigate('Archive', { query })}
+                />
+              </Rows>
+            )
+          }
+        />
+      </Screen>
+    </Split>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { TaskFile } from '@emt/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import {
@@ -11,6 +12,7 @@ import {
   Row,
   SearchBar,
   Touchable,
+  useTheme,
   type ListSection,
 } from '../../design';
 import { useLanguage, useToday, useToggled } from '../../hooks';
@@ -30,9 +32,11 @@ function MemberRow({
   onPress: () => void;
 }): ReactNode {
   const { t } = useLanguage();
+  const { colors } = useTheme();
   return (
-    <Touchable aria-expanded={open} onPress={onPress}>
+    <Touchable aria-expanded={open} onPress={onPress} style={open && { backgroundColor: colors.wash.quiet }}>
       <Row
+        icon={User}
         title={name}
         detail={total === 0 ? t('team.noWork') : t('team.progress', { done, total })}
         end={<Icon icon={open ? ChevronUp : ChevronDown} color="quiet" />}

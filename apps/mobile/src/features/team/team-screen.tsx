@@ -51,7 +51,12 @@ export function TeamScreen(): ReactNode {
           <TeamList
             files={files}
             renderTask={({ id }) => (
-              <TaskRow taskId={id} selected={wide && id === openId} onOpen={wide ? setOpenId : openTask} />
+              <TaskRow
+                taskId={id}
+                underName={segment === 'members'}
+                selected={wide && id === openId}
+                onOpen={wide ? setOpenId : openTask}
+              />
             )}
           />
         </OnceLoaded>
