@@ -32,7 +32,13 @@ export function LeafletMap({ markers, focus, onZoom, tiles, dark }: MapProps): R
         map.invalidateSize();
         return;
       }
-      const created = leaflet.map(container, { zoomControl: false, minZoom: 1, maxZoom: 19 });
+      // Leaflet throws if the map is removed in the middle of an animated zoom, as when the network drops.
+      const created = leaflet.map(container, {
+        zoomAnimation: false,
+        zoomControl: false,
+        minZoom: 1,
+        maxZoom: 19,
+      });
       created.attributionControl.setPrefix(false);
       created.on('zoomend', () => zoomed(created.getZoom())).fitWorld();
       map = created;
