@@ -64,12 +64,6 @@
   ))
 }
 
-// Moves to the next page rather than break, unless no page would hold it.
-#let kept-whole(body) = layout(room => block(
-  breakable: measure(body, width: room.width).height > room.height - 10mm,
-  body,
-))
-
 // Where to cut a list in two: at the change of section nearest its middle, if one is near.
 #let middle-of(rows) = {
   let middle = calc.ceil(rows.len() / 2)

@@ -43,6 +43,12 @@
   if aside != none { quiet(aside) },
 ))
 
+// Moves to the next page rather than break, unless no page would hold it.
+#let kept-whole(body) = layout(room => block(
+  breakable: measure(body, width: room.width).height > room.height - 10mm,
+  body,
+))
+
 #let ruled(heads, ..rest) = table(
   stroke: (_, y) => (bottom: if y == 0 { 0.8pt + petrol } else { hairline }),
   inset: (x: 4pt, y: 4.5pt),

@@ -15,7 +15,9 @@
 #let listing(list) = if list.rows != () {
   section(list.title)
   set table.cell(breakable: false)
-  ruled(list.heads, columns: four-columns, ..list.rows.map(row => row.map(entry)).flatten())
+  let cells = list.rows.map(row => row.map(entry)).flatten()
+  let body = ruled(list.heads, columns: four-columns, ..cells)
+  if list.rows.len() > 5 { body } else { kept-whole(body) }
 }
 
 // Call buttons on a line, as the app shows a visit's steps.
@@ -84,7 +86,8 @@
 
 #let ink-of(signature) = image(width: 100%, format: "svg", alt: signature.label, bytes(
   "<svg xmlns='http://www.w3.org/2000/svg' viewBox='" + signature.viewBox + "'><path d='" + signature.path
-    + "' fill='none' stroke='" + ink.to-hex() + "' stroke-width='5' stroke-linecap='round' stroke-linejoin='round'/></svg>",
+    + "' fill='none' stroke='" + ink.to-hex()
+    + "' stroke-width='5' stroke-linecap='round' stroke-linejoin='round'/></svg>",
 ))
 
 #let sign-off = {
@@ -111,7 +114,7 @@
   imprint: if data.seal == none {
     bold(fill: tones.caution.ink, data.draft.mark) + linebreak() + data.draft.note
   } else {
-    data.seal.label + linebreak() + text(font: "DejaVu Sans Mono", size: 7pt, fill: ink, data.seal.fingerprint)
+    data.seal.label + linebreak() + text(font: "Noto Sans Mono", size: 7pt, fill: ink, data.seal.fingerprint)
   },
   stamp: if data.seal == none {
     rotate(-35deg, bold(size: 120pt, fill: quiet-ink.transparentize(90%), data.draft.mark))

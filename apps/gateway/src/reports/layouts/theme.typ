@@ -24,10 +24,10 @@
 #let bold = text.with(weight: 600)
 #let quiet = text.with(size: 7.5pt * optical, fill: quiet-ink, weight: 400)
 
-// The last two are built into Typst, and have the arrows and signs that Noto Sans lacks.
+// The last two have the arrows and signs that Noto Sans lacks.
 #let fonts = (
   "Noto Sans", "Noto Sans Arabic", "Noto Sans Bengali", "Noto Sans Malayalam", "Noto Emoji",
-  "DejaVu Sans Mono", "New Computer Modern Math",
+  "Noto Sans Mono", "Noto Sans Symbols 2",
 )
 
 #let theme(subject, body) = {
@@ -35,6 +35,7 @@
   set document(title: data.title + " · " + subject, author: data.company, date: none)
   set text(
     font: fonts,
+    // Whatever fonts a host happens to have, every gateway prints the same page.
     fallback: false,
     size: 9pt * optical,
     fill: ink,

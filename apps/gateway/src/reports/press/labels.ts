@@ -17,7 +17,11 @@ export async function labelsData(
       model,
       qrCode,
       // Level Q still reads with a quarter of the code scratched or oily.
-      svg: await QRCode.toString(qrCode, { type: 'svg', errorCorrectionLevel: 'Q' }),
+      svg: await QRCode.toString(qrCode, {
+        type: 'svg',
+        errorCorrectionLevel: 'Q',
+        color: { light: '#0000' },
+      }),
     }));
   return {
     ...frame,

@@ -19,18 +19,22 @@ interface Typesetter {
 
 const layouts = fileURLToPath(new URL('../layouts', import.meta.url));
 
-const faces = {
-  'noto-sans': 'NotoSans',
-  'noto-sans-arabic': 'NotoSansArabic',
-  'noto-sans-bengali': 'NotoSansBengali',
-  'noto-sans-malayalam': 'NotoSansMalayalam',
-  'noto-emoji': 'NotoEmoji',
-};
+const regular = ['400Regular'];
+const bothWeights = [...regular, '600SemiBold'];
+const faces = [
+  { name: 'noto-sans', face: 'NotoSans', weights: bothWeights },
+  { name: 'noto-sans-arabic', face: 'NotoSansArabic', weights: bothWeights },
+  { name: 'noto-sans-bengali', face: 'NotoSansBengali', weights: bothWeights },
+  { name: 'noto-sans-malayalam', face: 'NotoSansMalayalam', weights: bothWeights },
+  { name: 'noto-emoji', face: 'NotoEmoji', weights: regular },
+  { name: 'noto-sans-mono', face: 'NotoSansMono', weights: regular },
+  { name: 'noto-sans-symbols-2', face: 'NotoSansSymbols2', weights: regular },
+];
 
 function readFonts(): Buffer[] {
   const { resolve } = createRequire(import.meta.url);
-  return Object.entries(faces).flatMap(([name, face]) =>
-    ['400Regular', '600SemiBold'].map((weight) =>
+  return faces.flatMap(({ name, face, weights }) =>
+    weights.map((weight) =>
       readFileSync(resolve(`@expo-google-fonts/${name}/${weight}/${face}_${weight}.ttf`)),
     ),
   );
