@@ -75,10 +75,10 @@ export const trade = {
     ml: 'തകരാർ സേവ് ചെയ്തു',
   },
   'findings.partlySaved': {
-    en: 'The finding is saved, but not what is below.',
-    ar: 'حُفظت الملاحظة، ولم يُحفظ ما يظهر أدناه.',
-    bn: 'ত্রুটি সংরক্ষিত হয়েছে, কিন্তু নিচেরগুলো হয়নি।',
-    ml: 'തകരാർ സേവ് ആയി, താഴെയുള്ളവ ആയില്ല.',
+    en: 'The finding is saved only in part. Take any missing photo again, then save.',
+    ar: 'حُفظت الملاحظة جزئيًا فقط. أعد التقاط أي صورة ناقصة ثم احفظ.',
+    bn: 'ত্রুটিটি আংশিক সংরক্ষিত হয়েছে। বাদ পড়া ছবি আবার তুলে সংরক্ষণ করুন।',
+    ml: 'തകരാർ ഭാഗികമായേ സേവ് ആയുള്ളൂ. വിട്ടുപോയ ഫോട്ടോ വീണ്ടും എടുത്ത് സേവ് ചെയ്യുക.',
   },
   'findings.markFixed': {
     en: 'Mark as fixed',

@@ -1,7 +1,7 @@
 import { earlierReadings, isHealthy, type ChecklistItem } from '@emt/domain';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { Inline, size, Stack, Text, useTheme } from '../../design';
 import { useLanguage } from '../../hooks';
 import { useTaskValue } from '../visit/task-scope';
@@ -33,7 +33,7 @@ function Chart({ item, values }: { item: ChecklistItem; values: readonly number[
       style={[styles.chart, { borderColor: colors.edge }]}
     >
       <Svg width={width} height={height}>
-        {bounds.length > 0 && <Rect y={top} width={width} height={bottom - top} fill={colors.wash.good} />}
+        {bounds.length > 0 && <Path d={`M0 ${top}H${width}V${bottom}H0Z`} fill={colors.wash.good} />}
         <Path
           d={bounds.map((bound) => `M0 ${y(bound)}H${width}`).join('')}
           stroke={colors.good}

@@ -96,9 +96,9 @@ export function FindingScreen({ route }: ScreenProps<'Finding'>): ReactNode {
       ? { ok: true, value: savedId }
       : await work.record(taskId, 'finding', finding);
     if (!saved.ok) return saved;
-    const stopAt = (failure: Result<unknown>, photosSaved: number): Result<unknown> => {
+    const stopAt = (failure: Result<unknown>, photosSpent: number): Result<unknown> => {
       setSavedId(saved.value);
-      setPhotos(photos.slice(photosSaved));
+      setPhotos(photos.slice(photosSpent));
       return failure;
     };
     const place = { elevatorId: finding.elevatorId };
@@ -108,7 +108,8 @@ export function FindingScreen({ route }: ScreenProps<'Finding'>): ReactNode {
         phase: 'finding',
         findingId: saved.value,
       });
-      if (!added.ok) return stopAt(added, index);
+      // A capture can be handed over only once, so one that failed must be taken again.
+      if (!added.ok) return stopAt(added, index + 1);
     }
     const marked = outOfService
       ? await work.record(taskId, 'serviceState', { ...place, outOfService })
