@@ -6,7 +6,7 @@ import { attempt } from '../result';
 import type { Account } from '../sync/sync';
 import { current, preferencesOf, setPreferences, type Device } from './device';
 
-export type SignedIn = Exclude<Session, { state: 'signed_out' }>;
+type SignedIn = Exclude<Session, { state: 'signed_out' }>;
 export type EndedBecause = Extract<Session, { state: 'signed_out' }>['because'];
 
 /** A kill forgets at most this much of the person's activity. */

@@ -9,7 +9,7 @@ export interface Queued {
 }
 
 /** An entry that the gateway acknowledged and then lost in a restore. */
-export interface Resend extends Queued {
+interface Resend extends Queued {
   keptAtMs: number;
   /** Why the gateway could not yet take it back. */
   failure?: Failure;
