@@ -5,4 +5,9 @@ const config = getDefaultConfig(__dirname);
 // The browser build serves SQLite, the QR decoder and its fonts itself.
 config.resolver.assetExts.push('wasm', 'woff2');
 
+// A module runs when it is first used, so the task list does not wait for every other screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;
