@@ -31,12 +31,16 @@ const shared = {
   WorkNote: domain.workNoteSchema,
 };
 
+/** Left to itself, the page makes a sample from the pattern, which here checks only the century. */
+const samples: Partial<Record<string, object>> = { Instant: { examples: ['2027-03-01T09:00:00+03:00'] } };
+
 /** Documents a value that its route takes unparsed, to refuse a malformed one alone. */
 export const entryReference = { $ref: '#/components/schemas/EntryInput' };
 
 /** A schema with an id becomes a component, which routes refer to instead of repeating it. */
 export function nameSharedSchemas(): void {
-  for (const [id, schema] of Object.entries(shared)) z.globalRegistry.add(schema, { ...schema.meta(), id });
+  for (const [id, schema] of Object.entries(shared))
+    z.globalRegistry.add(schema, { ...schema.meta(), ...samples[id], id });
 }
 
 /** Each named schema is generated both as an input and as an output, though most are only ever one. */

@@ -1,7 +1,8 @@
-import { itemKinds, languages, latinDigits, limits, text, type ChecklistItem, type Label } from '@emt/domain';
+import { itemKinds, languages, latinDigits, limits, type ChecklistItem, type Label } from '@emt/domain';
 import * as z from 'zod';
 import { erpLimits } from '../limits';
 import * as field from './fields';
+import { soundText } from './plain-text';
 
 const anyObject = z.record(z.string(), z.unknown());
 
@@ -24,7 +25,7 @@ const translations: field.Field<Label> = z.preprocess(
   byLanguage,
   z.partialRecord(
     z.enum(languages),
-    field.textual(text(erpLimits.labelChars).trim()),
+    field.textual(soundText(erpLimits.labelChars).trim()),
     'Must be texts by language, such as {"en": "Brake"}',
   ),
 );

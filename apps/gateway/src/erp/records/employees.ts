@@ -1,4 +1,4 @@
-import { employeeCodeSchema, newPasswordSchema, roles, searchKey } from '@emt/domain';
+import { employeeCodeSchema, limits, newPasswordSchema, roles, searchKey } from '@emt/domain';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import { hashPassword } from '../../accounts/passwords';
@@ -17,7 +17,9 @@ import { refuseSharedCodes } from './unique-codes';
 const schemaFor = (settings: Settings) =>
   z.object({
     id: field.id,
-    employeeCode: field.textual(employeeCodeSchema).describe('What the person types to sign in.'),
+    employeeCode: field
+      .textual(field.exactText(limits.idChars).pipe(employeeCodeSchema))
+      .describe('What the person types to sign in.'),
     name: field.name,
     role: field.oneOf(roles),
     supervisorId: field.orNull(field.reference),

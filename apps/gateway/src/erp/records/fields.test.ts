@@ -58,6 +58,7 @@ describe('a description', () => {
     ['<h1>Lift a</h1><ul><li>Rope</li><li>فرامل</li></ul>', 'Lift a\n\n• Rope\n• فرامل'],
     ['<table><tr><td>Lift 1</td><td>2 ropes</td></tr><tr><td>Pit</td></tr></table>', 'Lift 1 | 2 ropes\nPit'],
     ['<p>Seen<img src="data:image/png;base64,AAAA"><script>run()</script><style>p{}</style></p>', 'Seen'],
+    ['<b>Urgent</b>\nBring a ladder', 'Urgent\nBring a ladder'],
     ['<a href="https://example.com/plan">Plan</a>', 'Plan [https://example.com/plan]'],
   ])('in HTML, %s, loses its markup', (html, plain) => expect(read(notes, html)).toBe(plain));
 
@@ -77,6 +78,13 @@ describe('a description', () => {
     expect(read(notes, `${'<div>'.repeat(erpLimits.htmlDepth + 1)}Deep`)).toEqual(refused('nested'));
     expect(read(notes, '<br>'.repeat(erpLimits.htmlTags + 1))).toEqual(refused('tags'));
   });
+});
+
+describe('a name', () => {
+  it.each([
+    [' Olaya\u00A0Towers\r\n\tNorth ', 'Olaya Towers North'],
+    ['Olaya Towers\0', refused('NUL')],
+  ])('sent as %j is read as %s', (given, expected) => expect(read(field.name, given)).toEqual(expected));
 });
 
 describe('a reference', () => {

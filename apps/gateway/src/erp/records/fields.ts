@@ -2,7 +2,7 @@ import { instant, languages, latinDigits, limits, parseDecimal, storableText, te
 import type { Language } from '@emt/domain';
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
 import * as z from 'zod';
-import { plainText } from './plain-text';
+import { plainText, soundText } from './plain-text';
 
 // Fields as ERP systems send them. Each is tidied into its one clean form, which is what the reference shows.
 
@@ -46,9 +46,11 @@ export const reference: Field<string> = z.preprocess(
   id,
 );
 
-export const name = textual(text(limits.nameChars).trim().min(1));
+const line = soundText(limits.nameChars).overwrite((given) => given.replace(/\s+/g, ' ').trim());
 
-export const detail = orBlank(textual(text(limits.nameChars).trim()));
+export const name = textual(line.min(1));
+
+export const detail = orBlank(textual(line));
 
 export const description = (maxChars: number): Field<string> =>
   orBlank(textual(plainText.pipe(text(maxChars).trim()))).meta({

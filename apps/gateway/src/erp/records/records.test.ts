@@ -65,6 +65,18 @@ describe('a push', () => {
     ]);
   });
 
+  it('that makes a table much larger has PostgreSQL plan for the new size', async () => {
+    const sites = Array.from({ length: 1000 }, (_, index) => ({
+      id: `site ${index}`,
+      name: 'Olaya Towers North',
+      lat: 24,
+      lng: 46,
+    }));
+    await gateway.erp.save('clients', sites);
+    const [known] = await gateway.query(`select reltuples from pg_class where relname = 'clients'`);
+    expect(known!.reltuples).toBeGreaterThanOrEqual(1000);
+  });
+
   it('of the same records, however they are spelled, writes and hashes nothing', async () => {
     const { technician, client, liftA, addTask } = await createTeam(gateway);
     const task = await addTask({ notes: 'Door & lock' });

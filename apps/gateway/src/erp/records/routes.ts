@@ -9,6 +9,7 @@ import { elevatorKind } from './elevators';
 import { employeeKind } from './employees';
 import { examples } from './examples';
 import type { Kind } from './kind';
+import { analyzeGrownTables } from './statistics';
 import { taskKind } from './tasks';
 import { templateKind } from './templates';
 import { createTurns } from './turns';
@@ -40,6 +41,7 @@ export function recordRoutes(app: App, context: Context): void {
           );
         const batch = new Batch(elements, schema, keyOf);
         await save(batch, inTurn(request.database));
+        await request.database.run(analyzeGrownTables);
         return batch.reply();
       },
     );
