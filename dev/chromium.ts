@@ -4,6 +4,14 @@ import type { LaunchOptions } from '@playwright/test';
 
 const commands = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome.exe'];
 
+const unwantedFeatures = [
+  // Every window would start two more pages for its address bar, at about a second of CPU.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'PreloadTopChromeWebUI'],
+  // This list replaces Playwright's own, so it repeats those that use the network or upset automation.
+  ...['MediaRouter', 'OptimizationHints', 'NetworkTimeServiceQuerying', 'AimEnabled', 'PreconnectToSearch'],
+  ...['PaintHolding', 'AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose'],
+];
+
 function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '', LOCALAPPDATA, PROGRAMFILES } = process.env;
   if (CHROMIUM_PATH) return CHROMIUM_PATH;
@@ -23,6 +31,7 @@ export const chromiumOptions = (): LaunchOptions => ({
   executablePath: findChromium(),
   args: [
     '--disable-background-networking',
+    `--disable-features=${unwantedFeatures.join()}`,
     '--no-proxy-server',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   ],

@@ -24,6 +24,14 @@ const geolocationOf = (position: Position | null) =>
 
 const staysHere = ({ hostname }: URL) => ['', '127.0.0.1', 'localhost'].includes(hostname);
 
+/** Caching the whole app is a fifth of a short test's work, so it waits until a test asks for it. */
+function holdServiceWorker() {
+  if (!('serviceWorker' in navigator)) return;
+  const register = navigator.serviceWorker.register.bind(navigator.serviceWorker);
+  const wanted = new Promise((resolve) => addEventListener('test:install', resolve));
+  navigator.serviceWorker.register = (...args) => wanted.then(() => register(...args));
+}
+
 /** A browser with storage of its own, which the gateway takes for one more device. */
 export async function openDevice(
   browser: Browser,
@@ -51,10 +59,17 @@ export async function openDevice(
     if (!staysHere(new URL(request.url()))) faults.push(`A request left loopback: ${request.url()}`);
   });
   await installCamera(context);
+  await context.addInitScript(holdServiceWorker);
   const page = await context.newPage();
   const moveTo = (to: Position | null) => context.setGeolocation(geolocationOf(to));
   await moveTo(position);
   await page.goto(url);
+
+  /** Resolves once the app's code is kept, so that a reload works with no network. */
+  async function installed() {
+    await page.evaluate(() => dispatchEvent(new Event('test:install')));
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  }
 
   return {
     context,
@@ -64,10 +79,9 @@ export async function openDevice(
     t: createTranslator(language),
     camera: cameraOf(page),
     moveTo,
-    goOffline: () => context.setOffline(true),
+    goOffline: () => installed().then(() => context.setOffline(true)),
     goOnline: () => context.setOffline(false),
-    /** Resolves once the app's code is kept, so that a reload works with no network. */
-    installed: () => page.waitForFunction(() => navigator.serviceWorker.controller !== null),
+    installed,
   };
 }
 
