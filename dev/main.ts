@@ -40,7 +40,7 @@ try {
       demo = await startDemo(settings, await openStore(ports.gateway));
     },
   });
-  console.log(welcome(pageUrl));
+  console.log(welcome(pageUrl, settings));
 } catch (error) {
   console.error(error instanceof SettingsError ? error.message : error);
   process.exit(1);

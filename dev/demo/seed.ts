@@ -30,7 +30,7 @@ async function closeDay(erp: Erp, dayMs: number, nowMs: number): Promise<boolean
 export async function seed(
   variables: Record<string, string>,
   nowMs: number,
-  lastLaidOutAtMs: number | null = null,
+  lastLaidOutAtMs: number | null,
 ): Promise<void> {
   const settings = readSettings(settingsSchema, variables);
   await migrate(settings.DATABASE_URL);

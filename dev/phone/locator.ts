@@ -17,12 +17,17 @@ export const createLocator = (controls: Live<Controls>): Locator => ({
   sample: () => Promise.resolve(fixNear(depot, controls.get())),
 });
 
-/** A locator is never told which task a fix is for. So the technician is carried to the site as they check in or out. */
+/**
+ * A locator is never told which task a fix is for. So the fix is moved to the task's site as the technician checks in
+ * or out. It is moved in place, because the screen goes on to say how far from the site it was.
+ */
 export function travelling(client: Client, controls: Live<Controls>): Client {
-  const atSite =
-    (record: Work['checkIn']): Work['checkIn'] =>
-    (taskId, _fix, atMs) =>
-      record(taskId, fixNear(client.task(taskId).get()?.file.client ?? depot, controls.get()), atMs);
+  function atSite(record: Work['checkIn']): Work['checkIn'] {
+    return (taskId, fix, atMs) => {
+      const site = client.task(taskId).get()?.file.client ?? depot;
+      return record(taskId, fix && Object.assign(fix, fixNear(site, controls.get())), atMs);
+    };
+  }
   const { work } = client;
   return { ...client, work: { ...work, checkIn: atSite(work.checkIn), checkOut: atSite(work.checkOut) } };
 }

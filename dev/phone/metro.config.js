@@ -3,5 +3,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts = app.resolver.assetExts;
+config.transformer.getTransformOptions = app.transformer.getTransformOptions;
 
 module.exports = config;

@@ -2,7 +2,8 @@ import { readSettings } from '@emt/gateway';
 import * as z from 'zod';
 
 const schema = z.object({
-  HOST: z.string().default('127.0.0.1'),
+  // Some shells export the computer's name as HOST, which must not open the demo to the network.
+  HOST: z.ipv4().catch('127.0.0.1'),
   PORT: z.coerce
     .number({ error: 'must be a whole number from 1024 to 65532' })
     .int()
@@ -10,6 +11,8 @@ const schema = z.object({
     .max(65_532)
     .default(4000),
 });
+
+export const everyAddress = '0.0.0.0';
 
 export interface DevSettings {
   /** Where the gateway listens. Everything else stays on loopback. */
@@ -21,10 +24,9 @@ export interface DevSettings {
 
 export function readDevSettings(environment: NodeJS.ProcessEnv): DevSettings {
   const { HOST: host, PORT: port } = readSettings(schema, environment);
-  const reachableHost = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host.replace(/.*:.*/, '[$&]');
   return {
     host,
     ports: { gateway: port, page: port + 1, technician: port + 2, supervisor: port + 3 },
-    gatewayUrl: `http://${reachableHost}:${port}`,
+    gatewayUrl: `http://${host === everyAddress ? '127.0.0.1' : host}:${port}`,
   };
 }
