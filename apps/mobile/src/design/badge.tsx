@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
@@ -17,7 +17,7 @@ interface BadgeProps extends Partial<BadgeLook> {
 }
 
 /** A state, as an icon and a word. */
-export function Badge({ label, icon, tone = 'quiet', bare }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({ label, icon, tone = 'quiet', bare }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, !bare && [styles.washed, { backgroundColor: colors.wash[tone] }]]}>
@@ -27,7 +27,7 @@ export function Badge({ label, icon, tone = 'quiet', bare }: BadgeProps): ReactN
       </Text>
     </View>
   );
-}
+});
 
 /** Badges side by side, wrapping closely. */
 export function Badges({ children }: { children: ReactNode }): ReactNode {

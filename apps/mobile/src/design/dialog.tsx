@@ -33,7 +33,12 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
       <Directed style={{ backgroundColor: colors.scrim, paddingTop: top, paddingBottom: bottom }}>
         <KeyboardAvoidingView behavior="padding" style={styles.centre}>
           <Plate style={styles.dialog}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {/* Takes the keyboard's focus first, so that a second press of Enter confirms nothing. */}
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               <Text role="heading" variant="heading">
                 {title}
               </Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Banner } from './banner';
@@ -18,11 +18,11 @@ export function showToast(notice: Notice): void {
 }
 
 const config: ToastConfig = {
-  notice: ({ props, isVisible }: ToastConfigParams<Notice>) =>
+  notice: ({ props, isVisible, hide }: ToastConfigParams<Notice>) =>
     isVisible && (
-      <View style={styles.toast}>
+      <Pressable accessible={false} tabIndex={-1} onPress={() => hide()} style={styles.toast}>
         <Banner {...props} />
-      </View>
+      </Pressable>
     ),
 };
 

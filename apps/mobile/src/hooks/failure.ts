@@ -79,7 +79,11 @@ function titleOf(t: Translate, reason: FailureReason): string {
 
 export function useShowFailure(): (failure: Pick<Failure, 'reason'>) => void {
   const { t } = useLanguage();
-  return useCallback(({ reason }) => showToast({ tone: 'danger', ...describeFailure(t, reason) }), [t]);
+  return useCallback(
+    ({ reason }) =>
+      showToast({ tone: reason === 'unreachable' ? 'caution' : 'danger', ...describeFailure(t, reason) }),
+    [t],
+  );
 }
 
 interface Command {

@@ -20,7 +20,7 @@ const icons: Record<keyof TabRoutes, Glyph> = {
 };
 
 /** Five labels must share a narrow phone, as they do in the system's own tab bars. */
-const labelScaleLimit = 1.15;
+const labelScaleLimit = 1.1;
 
 function WaitingCount({ rail }: { rail: boolean }): ReactNode {
   const { format } = useLanguage();

@@ -1,16 +1,13 @@
 import type { TaskStub } from '@emt/client';
-import { agendaOf, type TaskFile } from '@emt/domain';
+import { agendaOf, searchKey, type TaskFile } from '@emt/domain';
 import Archive from 'lucide-react-native/icons/archive';
-import Ban from 'lucide-react-native/icons/ban';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
-import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import {
-  Badge,
   EmptyState,
   IconButton,
   List,
@@ -23,7 +20,7 @@ import {
   useIsWide,
   type ListSection,
 } from '../../design';
-import { useAccount, useClient, useCommand, useLanguage, useLive, useToday } from '../../hooks';
+import { useAccount, useClient, useLanguage, useLive, useToday } from '../../hooks';
 import { useOpenTask } from '../../navigation/open-task';
 import { useAppNavigation } from '../../navigation/routes';
 import { OnceLoaded } from '../sync/once-loaded';
@@ -32,18 +29,23 @@ import { SyncStrips } from '../sync/sync-strips';
 import { NoMatches } from './no-matches';
 import { NothingOpen } from './nothing-open';
 import { matching, taskSearchKey } from './search';
-import { idOf, useTaskFiles } from './task-files';
+import { StubRow } from './stub-row';
+import { useTaskFiles } from './task-files';
 import { TaskPane } from './task-pane';
 import { TaskRow } from './task-row';
 
 const segments = ['active', 'completed'] as const;
 type Segment = (typeof segments)[number];
 
+type Item = TaskFile | TaskStub;
+
+const keyOf = (item: Item): string => ('id' in item ? item.id : item.taskId);
 const decidedAtMs = (file: TaskFile): number => Date.parse(file.statusChanges.at(-1)?.at ?? file.updatedAt);
 
-function useSections(segment: Segment, query: string): ListSection<TaskFile>[] {
+function useSections(segment: Segment, query: string): ListSection<Item>[] {
   const { t } = useLanguage();
   const { calendar, startMs } = useToday();
+  const stubs = useLive(useClient().stubs);
   // A supervisor's day holds only their own work, but what they approve lands among the completed.
   const files = useTaskFiles(segment === 'active' ? 'own' : 'all');
   return useMemo(() => {
@@ -52,12 +54,16 @@ function useSections(segment: Segment, query: string): ListSection<TaskFile>[] {
       const completed = found.filter((file) => file.status === 'completed');
       return [{ key: segment, items: completed.sort((a, b) => decidedAtMs(b) - decidedAtMs(a)) }];
     }
-    return agendaOf(found, calendar, startMs).map(({ group, tasks }) => ({
+    const agenda = agendaOf(found, calendar, startMs).map(({ group, tasks }) => ({
       key: group,
       title: t(`agenda.${group}`),
       items: tasks,
     }));
-  }, [files, query, segment, calendar, startMs, t]);
+    // However many tasks were taken away, their stubs never push an emergency out of sight.
+    const urgent = agenda[0]?.key === 'emergency' ? 1 : 0;
+    const takenAway = { key: 'stubs', items: matching(stubs, query, (stub) => searchKey(stub.clientName)) };
+    return [...agenda.slice(0, urgent), takenAway, ...agenda.slice(urgent)];
+  }, [files, stubs, query, segment, calendar, startMs, t]);
 }
 
 export function TasksScreen(): ReactNode {
@@ -65,7 +71,6 @@ export function TasksScreen(): ReactNode {
   const navigation = useAppNavigation();
   const openTask = useOpenTask();
   const syncNow = useSyncNow();
-  const stubs = useLive(useClient().stubs);
   const [segment, setSegment] = useState<Segment>('active');
   /** Null while the search bar is closed. */
   const [typed, setTyped] = useState<string | null>(null);
@@ -74,9 +79,16 @@ export function TasksScreen(): ReactNode {
   const wide = useIsWide();
   const [openId, setOpenId] = useState<string>();
   const renderItem = useCallback(
-    ({ id }: TaskFile) => (
-      <TaskRow taskId={id} selected={wide && id === openId} onOpen={wide ? setOpenId : openTask} />
-    ),
+    (item: Item) =>
+      'id' in item ? (
+        <TaskRow
+          taskId={item.id}
+          selected={wide && item.id === openId}
+          onOpen={wide ? setOpenId : openTask}
+        />
+      ) : (
+        <StubRow {...item} />
+      ),
     [wide, openId, openTask],
   );
 
@@ -125,19 +137,9 @@ export function TasksScreen(): ReactNode {
           key={segment}
           query={query}
           sections={sections}
-          keyOf={idOf}
+          keyOf={keyOf}
           renderItem={renderItem}
           refresh={syncNow}
-          header={
-            segment === 'active' &&
-            stubs.length > 0 && (
-              <Rows>
-                {stubs.map((stub) => (
-                  <StubRow key={stub.taskId} {...stub} />
-                ))}
-              </Rows>
-            )
-          }
           empty={<OnceLoaded>{query.trim() ? <NoMatches /> : <NoTasks segment={segment} />}</OnceLoaded>}
           footer={
             segment === 'completed' && (
@@ -181,27 +183,5 @@ function NoTasks({ segment }: { segment: Segment }): ReactNode {
       detail={t('tasks.noneDetail')}
       action={role === 'supervisor' ? seeTeam : undefined}
     />
-  );
-}
-
-function StubRow({ taskId, clientName, reason }: TaskStub): ReactNode {
-  const client = useClient();
-  const { t } = useLanguage();
-  const { run } = useCommand();
-  return (
-    <Row
-      title={clientName}
-      detail={t('stub.detail')}
-      end={
-        <IconButton
-          icon={X}
-          color="quiet"
-          label={t('common.dismiss')}
-          onPress={() => run(() => client.dismissStub(taskId))}
-        />
-      }
-    >
-      <Badge tone="caution" icon={reason === 'cancelled' ? Ban : UserX} label={t(`stub.${reason}`)} />
-    </Row>
   );
 }
