@@ -52,7 +52,7 @@ export const test = base.extend<
       const phone = phoneOn(await openDevice(browser, gateway.url, options));
       phones.push(phone);
       if (employee && employee.language !== phone.language)
-        await gateway.erp.save('employees', { ...employee, password: undefined, language: phone.language });
+        await phone.page.getByRole('radio', { checked: true }).click();
       if (employee) await phone.signIn(employee);
       return phone;
     });
