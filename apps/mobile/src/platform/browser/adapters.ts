@@ -1,6 +1,5 @@
 import type { Ports } from '@emt/client';
 import { directionOf } from '@emt/i18n';
-import { osName } from 'expo-device';
 import { Linking, Vibration } from 'react-native';
 import type { Platform } from '../platform';
 import { systemClock } from '../shared/clock';
@@ -24,6 +23,13 @@ interface Surroundings {
   openCamera?: OpenCamera;
 }
 
+/** Enough for a supervisor to tell one device from another. An iPhone also claims to be a Mac, so order matters. */
+function describeBrowser(): string {
+  const systems = ['Android', 'iPhone', 'iPad', 'Windows', 'Mac', 'Linux'];
+  const system = systems.find((name) => navigator.userAgent.includes(name));
+  return system ? `Web (${system})` : 'Web';
+}
+
 export function createBrowserAdapters({
   gatewayUrl = location.origin,
   fetch = (input, init) => globalThis.fetch(input, init),
@@ -36,7 +42,7 @@ export function createBrowserAdapters({
   return {
     ports: {
       gatewayUrl,
-      deviceModel: osName ? `Web (${osName})` : 'Web',
+      deviceModel: describeBrowser(),
       fetch,
       ...createDatabases(),
       files,

@@ -12,5 +12,5 @@
 
 /* Tile servers draw for daylight only. */
 .site-map-dark :is(.leaflet-tile-pane, .leaflet-control-attribution) {
-  filter: invert(1) hue-rotate(180deg) brightness(0.9) saturate(0.6);
+  filter: invert(0.92) hue-rotate(180deg) saturate(0.6);
 }

@@ -8,9 +8,11 @@ interface Notifications {
   onOpened: Platform['onNotificationOpened'];
 }
 
-/** Safari on an iPhone has no notifications for pages. */
+/** No phone's browser lets a page show one, so there the person is not asked. */
 const permission = (): NotificationPermission =>
-  'Notification' in globalThis ? Notification.permission : 'denied';
+  'Notification' in globalThis && !matchMedia('(pointer: coarse)').matches
+    ? Notification.permission
+    : 'denied';
 
 export function createNotifications(): Notifications {
   const listeners = new Set<(taskId: string) => void>();

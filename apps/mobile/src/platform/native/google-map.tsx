@@ -6,6 +6,8 @@ import type { MapProps } from '../platform';
 import { anchorOf, MarkerShape } from '../shared/marker-shape';
 
 const edgePadding = { top: 64, right: 64, bottom: 64, left: 64 };
+/** In a right-to-left layout the pins would point sideways. */
+const unmirrored = { direction: 'ltr' } as const;
 const worldWidthAtZoom0 = 256;
 
 /** About 200 m. Fitted to a lone point, the map would zoom in until no street is left in view. */
@@ -30,7 +32,7 @@ export function GoogleMap({ markers, focus, onZoom, dark }: MapProps): ReactElem
     <MapView
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, unmirrored]}
       userInterfaceStyle={dark ? 'dark' : 'light'}
       // The zoom level is read off the region's width, which holds only while the map is flat and north is up.
       rotateEnabled={false}
