@@ -2,12 +2,7 @@ import type { Messages } from '../message';
 
 /** Emergencies, findings, holds, an elevator's history, parts and the signature. */
 export const trade = {
-  'emergency.sinceReported': {
-    en: 'Since it was reported',
-    ar: 'منذ البلاغ',
-    bn: 'খবর আসার পর থেকে',
-    ml: 'അറിയിച്ചത് മുതൽ',
-  },
+  'emergency.sinceReported': { en: 'Since the call', ar: 'منذ البلاغ', bn: 'খবর আসার পর', ml: 'കഴിഞ്ഞ സമയം' },
   'emergency.outOfService': {
     en: 'The elevator is marked as out of service.',
     ar: 'المصعد مسجَّل خارج الخدمة.',
@@ -219,5 +214,11 @@ export const trade = {
     ar: 'هل تريد حذف هذا التوقيع؟',
     bn: 'এই স্বাক্ষরটি মুছবেন?',
     ml: 'ഈ ഒപ്പ് നീക്കണോ?',
+  },
+  'emergency.after': {
+    en: '+{{minutes}} min',
+    ar: 'بعد {{minutes}} د',
+    bn: '+{{minutes}} মিনিট',
+    ml: '+{{minutes}} മിനിറ്റ്',
   },
 } as const satisfies Messages;

@@ -103,8 +103,8 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<'Checklist'>)
 
   return (
     <Screen
-      title={t('step.checklist')}
-      subtitle={label}
+      title={label}
+      subtitle={t('step.checklist')}
       actions={
         <IconButton
           icon={BookOpen}

@@ -1,25 +1,33 @@
 import type { Result } from '@emt/client';
-import { checkReady, isFrozen } from '@emt/domain';
+import { buildReport, checkReady, isFrozen } from '@emt/domain';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Button, Screen } from '../../design';
-import { describeFailure, useClient, useCommand, useLanguage } from '../../hooks';
+import { describeFailure, useAccount, useClient, useCommand, useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
-import { useEditable, useTask } from '../visit/task-scope';
+import { WorkNote } from '../task-detail/work-note';
+import { useEditable, useTask, useTaskValue } from '../visit/task-scope';
 import { MissingList } from './missing-list';
 import { ReportPdfButton } from './report-pdf-button';
-import { ReportView, useReport } from './report-view';
+import { ReportView } from './report-view';
 
 export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactNode {
   const { work } = useClient();
   const { t } = useLanguage();
+  const { company } = useAccount();
   const { file, sync } = useTask();
   const editable = useEditable();
-  const report = useReport(file);
   const { run, busy } = useCommand();
+  const flushNote = useRef<() => Promise<void>>(null);
   const refusal = editable ? checkReady(file, 'submit') : null;
+  const report = useTaskValue((view) => {
+    // Until it is submitted, the technician's own note is shown as a field instead.
+    const workNotes = view.file.workNotes.filter(({ by }) => !editable || by !== view.actor.id);
+    return buildReport({ ...view.file, workNotes }, company);
+  });
 
   async function submit(): Promise<Result> {
+    await flushNote.current?.();
     // Someone who did all the work without tapping "Start work" has plainly started it.
     const started = file.status === 'assigned' ? await work.changeStatus(file.id, 'start') : null;
     const result = started?.ok === false ? started : await work.changeStatus(file.id, 'submit');
@@ -46,7 +54,14 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactNode {
         )
       }
     >
-      {editable ? <MissingList /> : <ReportPdfButton file={file} sync={sync} />}
+      {editable ? (
+        <>
+          <MissingList />
+          <WorkNote flushRef={flushNote} />
+        </>
+      ) : (
+        <ReportPdfButton file={file} sync={sync} />
+      )}
       <ReportView report={report} />
       {editable && <ReportPdfButton file={file} sync={sync} />}
     </Screen>

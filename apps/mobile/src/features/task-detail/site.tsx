@@ -4,33 +4,20 @@ import Phone from 'lucide-react-native/icons/phone';
 import { memo, type ReactNode } from 'react';
 import { Badges, Button, Fact, Inline, Plate, Section, showToast, Stack, Text } from '../../design';
 import { useLanguage, usePlatform } from '../../hooks';
-import { StatusBadge, SyncBadge, VisitTypeBadge } from '../tasks/task-badges';
+import { StatusBadge, VisitTypeBadge } from '../tasks/task-badges';
 import { useTaskId, useTaskValue } from '../visit/task-scope';
 
 /** Needs no key, and opens the Google Maps app where there is one. */
 const directionsTo = ({ lat, lng }: Point): string =>
   `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}&travelmode=driving&dir_action=navigate`;
 
-function Standing(): ReactNode {
-  const { visitType, status, sync } = useTaskValue(({ file, sync }) => ({
-    visitType: file.visitType,
-    status: file.status,
-    sync,
-  }));
-  return (
-    <Badges>
-      <VisitTypeBadge visitType={visitType} />
-      <StatusBadge status={status} />
-      <SyncBadge sync={sync} />
-    </Badges>
-  );
-}
-
 /** Where to go, and what the office says about it. */
 export const Site = memo(function Site(): ReactNode {
   const { t } = useLanguage();
   const { openUrl } = usePlatform();
-  const { client, notes } = useTaskValue(({ file }) => ({ client: file.client, notes: file.notes }));
+  const [client, notes, visitType, status] = useTaskValue(
+    ({ file }) => [file.client, file.notes, file.visitType, file.status] as const,
+  );
   const { address, whatsappNumber } = client;
   const open = (url: string): Promise<void> =>
     openUrl(url).catch(() => showToast({ tone: 'caution', title: t('visit.notOpened') }));
@@ -43,7 +30,10 @@ export const Site = memo(function Site(): ReactNode {
             {address}
           </Text>
         )}
-        <Standing />
+        <Badges>
+          <VisitTypeBadge visitType={visitType} />
+          <StatusBadge status={status} />
+        </Badges>
       </Stack>
       {notes !== '' && <Fact label={t('visit.notes')} value={notes} />}
       <Inline wrap>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, CallButton, Plate, Row, Section, useConfirm, type StepState } from '../../design';
 import { useLanguage, type Wording } from '../../hooks';
+import { SyncBadge } from '../tasks/task-badges';
 import { ActionRow } from '../visit/action-row';
 import { flagText } from '../visit/presence';
 import { isOnSite, nextStep, nextWork, progressOf, type Step } from '../visit/progress';
@@ -51,6 +52,10 @@ function stopsOf(file: TaskFile, { t, format }: Wording): Stop[] {
   ];
 }
 
+function Sent(): ReactNode {
+  return <SyncBadge sync={useTaskValue(({ sync }) => sync)} />;
+}
+
 /** The steps that have something to show once the task is read-only. */
 const readable: readonly Stop['kind'][] = ['before', 'checklist', 'after', 'report'];
 
@@ -87,7 +92,7 @@ export function StepList({ steps }: { steps: Steps }): ReactNode {
   }
 
   return (
-    <Section title={t('visit.steps')}>
+    <Section title={t('visit.steps')} end={<Sent />}>
       <Plate style={styles.shaft}>
         {stops.map((stop, index) => {
           const { kind, detail, warnings } = stop;

@@ -1,7 +1,9 @@
+import { activeHold } from '@emt/domain';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import { Button, IconButton, Screen } from '../../design';
 import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,8 +19,13 @@ import { ClientFacts, Site } from './site';
 import { StepList } from './step-list';
 import { WorkNote } from './work-note';
 
+interface TaskDetailProps {
+  onSwitch: (taskId: string) => void;
+  top?: ReactNode;
+}
+
 /** Inside a `TaskScope`, it fills a screen of its own or the pane beside a list. */
-export function TaskDetail({ onSwitch }: { onSwitch: (taskId: string) => void }): ReactNode {
+export function TaskDetail({ onSwitch, top }: TaskDetailProps): ReactNode {
   const { t, format } = useLanguage();
   const steps = useSteps();
   const editable = useEditable();
@@ -36,6 +43,13 @@ export function TaskDetail({ onSwitch }: { onSwitch: (taskId: string) => void })
     onPress: () => onSwitch(firstOpenId),
   };
   const main = editable ? steps.next : onward;
+
+  // Submitting, a return and "Cannot continue" each put a notice at the top, which must be seen.
+  const scroll = useRef<ScrollView>(null);
+  const holdId = useTaskValue(({ file }) => activeHold(file)?.id);
+  useEffect(() => {
+    if (opened) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [opened, editable, holdId]);
 
   return (
     <Screen
@@ -61,7 +75,8 @@ export function TaskDetail({ onSwitch }: { onSwitch: (taskId: string) => void })
           </>
         )
       }
-      top={<SyncStrips />}
+      top={top}
+      scrollRef={scroll}
       footer={main && <Button kind="main" {...main} />}
     >
       <Notices steps={steps} />
@@ -81,5 +96,5 @@ export function TaskDetail({ onSwitch }: { onSwitch: (taskId: string) => void })
 }
 
 export function TaskScreen({ navigation }: ScreenProps<'Task'>): ReactNode {
-  return <TaskDetail onSwitch={(taskId) => navigation.setParams({ taskId })} />;
+  return <TaskDetail top={<SyncStrips />} onSwitch={(taskId) => navigation.setParams({ taskId })} />;
 }

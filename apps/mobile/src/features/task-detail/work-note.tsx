@@ -1,11 +1,16 @@
 import { limits, onTime } from '@emt/domain';
-import type { ReactNode } from 'react';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { Plate, Section, Text } from '../../design';
 import { useClient, useLanguage } from '../../hooks';
 import { AutosavedField, useAutosave } from '../visit/autosave';
 import { useEditable, useTaskId, useTaskValue } from '../visit/task-scope';
 
-export function WorkNote(): ReactNode {
+interface WorkNoteProps {
+  /** Is given the function that saves at once whatever was typed since the last pause. */
+  flushRef?: Ref<() => Promise<void>>;
+}
+
+export function WorkNote({ flushRef }: WorkNoteProps): ReactNode {
   const { work } = useClient();
   const { t } = useLanguage();
   const taskId = useTaskId();
@@ -19,6 +24,7 @@ export function WorkNote(): ReactNode {
     agrees: (text) => text === stored,
     save: (text) => work.record(taskId, 'workNote', { text }),
   });
+  useImperativeHandle(flushRef, () => autosave.flush);
   if (!editable && stored === '') return null;
 
   return (
