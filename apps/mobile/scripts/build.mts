@@ -20,7 +20,8 @@ async function writeServiceWorker(folder: string): Promise<void> {
     inlineWorkboxRuntime: true,
     sourcemap: false,
     clientsClaim: true,
-    skipWaiting: true,
+    // A new release waits for the tab to close. Taking over sooner would delete the open page's scanner and map.
+    skipWaiting: false,
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }

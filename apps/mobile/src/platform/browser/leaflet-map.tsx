@@ -56,10 +56,9 @@ export function LeafletMap({ markers, focus, onZoom, tiles, dark }: MapProps): R
 
   useEffect(() => {
     if (!open || focus.length === 0) return;
-    // While it animates a zoom, Leaflet ignores the next one, and throws if the map is removed.
     open.map.fitBounds(
       focus.map(({ lat, lng }) => [lat, lng]),
-      { padding: [focusPaddingPx, focusPaddingPx], maxZoom: streetZoom, animate: false },
+      { padding: [focusPaddingPx, focusPaddingPx], maxZoom: streetZoom },
     );
   }, [open, focus]);
 
