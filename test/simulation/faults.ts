@@ -44,7 +44,8 @@ export function faultyLink(scene: Scene, phone: FieldPhone, share: number): Link
     const [fate, link] = random.chance(share)
       ? random.pick(Object.entries(spoilers))
       : ['goes', proxyLimit(phone.bodyLimitBytes)];
-    trace(`  ${sent.url.pathname} from ${phone.users[0]}'s phone ${fate}`);
+    // The gateway's own ids differ from one replay to the next.
+    trace(`  ${sent.url.pathname.replace(/[\da-f-]{36}/, ':id')} from ${phone.users[0]}'s phone ${fate}`);
     const reply = await link(sent, forward);
     await timeline.sleep(random.between(10, 600));
     return reply;

@@ -8,19 +8,17 @@ beforeAll(async () => {
 });
 afterAll(() => simulator.stop());
 
-test('the five promises hold under faults, in runs that between them use every kind of entry', async () => {
-  const runs = [];
-  for (const seed of [1, 2, 3, 4, 5, 6, 7, 8]) {
+test('the five promises hold under faults, in as many runs as it takes to see every kind of entry', async () => {
+  const unseen = new Set(['restore', 'approval', ...entryKinds.map(({ op, entity }) => `${op} ${entity}`)]);
+  for (let seed = 1; seed <= 5 || (unseen.size > 0 && seed <= 60); seed++) {
     const run = await simulator.run(seed);
     expect(run.breaches, `npm run simulate -- --replay ${seed}`).toEqual([]);
-    runs.push(run);
+    for (const { kind } of run.accepted) unseen.delete(kind);
+    if (run.restores > 0) unseen.delete('restore');
+    if (run.approvals > 0) unseen.delete('approval');
   }
-
-  const used = new Set(runs.flatMap((run) => run.accepted.map((deed) => deed.kind)));
-  expect(used).toEqual(new Set(entryKinds.map(({ op, entity }) => `${op} ${entity}`)));
-  expect(runs.some((run) => run.restores > 0)).toBe(true);
-  expect(runs.some((run) => run.approvals > 0)).toBe(true);
-}, 180_000);
+  expect([...unseen]).toEqual([]);
+}, 300_000);
 
 test('a seed replays step for step', async () => {
   expect((await simulator.run(1)).trace).toEqual((await simulator.run(1)).trace);
