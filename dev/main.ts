@@ -2,6 +2,7 @@ import { roles } from '@emt/domain';
 import { SettingsError } from '@emt/gateway/settings';
 import { startPage } from './page/server';
 import { startBundler } from './run/bundler';
+import { stopChildren } from './run/child';
 import { startDemo } from './run/demo';
 import { startPhoneOrigin } from './run/phone-origin';
 import { checkPorts, explainPostgres } from './run/preflight';
@@ -9,8 +10,9 @@ import { readDevSettings } from './run/settings';
 import { openStore, removeStore } from './run/store';
 import { welcome } from './run/welcome';
 
-// The servers live in this process, and its children end when it does.
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+const stopping = new AbortController();
+stopping.signal.addEventListener('abort', () => void stopChildren().then(() => process.exit()));
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopping.abort());
 
 try {
   const settings = readDevSettings(process.env);
@@ -42,6 +44,6 @@ try {
   });
   console.log(welcome(pageUrl, settings));
 } catch (error) {
-  console.error(error instanceof SettingsError ? error.message : error);
+  if (!stopping.signal.aborted) console.error(error instanceof SettingsError ? error.message : error);
   process.exit(1);
 }

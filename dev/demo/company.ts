@@ -1,6 +1,6 @@
 import type { ClientSite, Elevator, Employee, Language } from '@emt/domain';
 
-// A made-up company. Its people, buildings and numbers belong to nobody.
+// The company, its people, its buildings and their numbers are all made up.
 
 export const company = { name: 'Najd Elevators', timeZone: 'Asia/Riyadh', managementNumber: '+966500000001' };
 

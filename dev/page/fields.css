@@ -45,6 +45,9 @@ button {
     font-size: 13px;
     overflow-wrap: anywhere;
   }
+  code {
+    white-space: nowrap;
+  }
   img {
     width: 100%;
     border-radius: 6px;

@@ -13,7 +13,7 @@
 }
 :root {
   color-scheme: light dark;
-  --phone-height: clamp(616px, 100vh - 128px, 796px);
+  --phone-height: clamp(560px, 100vh - 128px, 796px);
 }
 body {
   background: var(--ground);

@@ -11,7 +11,7 @@ import { usePageState } from './requests';
 import type { PageState } from './state';
 
 const steps = [
-  'Sign in on both phones',
+  'Sign both in',
   'Turn airplane mode on',
   `Open ${sites.yasmin.name} and follow the big button`,
   'Reconnect, and approve',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Controls } from '../controls';
-import type { Person } from '../demo/company';
+import { demoPassword, type Person } from '../demo/company';
 import { CameraControl } from './camera-control';
 import { Choice } from './choice';
 import { useAction } from './requests';
@@ -69,6 +69,11 @@ export function Panel({ technician, controls, onChange }: PanelProps): ReactNode
             {afresh.isPending ? 'Laying out the demo…' : 'Start afresh'}
           </button>
           {failure && <p role="alert">{failure.message}</p>}
+        </div>
+        <div className="field">
+          <p>
+            To sign in by hand: <code>{technician.employeeCode}</code> and <code>{demoPassword}</code>
+          </p>
         </div>
       </div>
     </section>

@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import * as z from 'zod';
-import { accounts, sites } from '../demo/company';
+import { accounts, sites, type Person } from '../demo/company';
 import { trappedPassenger } from '../demo/schedule';
 import type { Demo } from '../run/demo';
 import type { DevSettings } from '../run/settings';
@@ -15,11 +15,12 @@ interface PageParts {
 
 const inboxLength = 200;
 
-const personIn = z.object({ employeeId: z.string() }).transform(({ employeeId }, context) => {
+function personIn(body: unknown): Person {
+  const { employeeId } = z.object({ employeeId: z.string() }).parse(body);
   const person = accounts.find(({ id }) => id === employeeId);
-  if (!person) context.addIssue('No such demo account');
-  return person ?? z.NEVER;
-});
+  if (!person) throw new Error('There is no such demo account.');
+  return person;
+}
 
 /** Serves the dev page and does what its buttons ask. Gives its address. */
 export async function startPage({ ports, demo, startAfresh }: PageParts): Promise<string> {
@@ -61,9 +62,9 @@ export async function startPage({ ports, demo, startAfresh }: PageParts): Promis
     demo().meta.setMode(z.object({ mode: z.enum(whatsAppModes) }).parse(body).mode);
     return reply.send();
   });
-  app.post('/release', ({ body }) => demo().erp.release(personIn.parse(body)));
+  app.post('/release', ({ body }) => demo().erp.release(personIn(body)));
   app.post('/emergency', ({ body }) =>
-    demo().erp.assign(trappedPassenger(sites.olaya, personIn.parse(body), Date.now())),
+    demo().erp.assign(trappedPassenger(sites.olaya, personIn(body), Date.now())),
   );
   app.post('/afresh', () => (startingAfresh ??= startAfresh().finally(() => (startingAfresh = undefined))));
 

@@ -42,7 +42,8 @@ export function usePhone(
       const body = controls.airplaneMode
         ? 'Turn airplane mode off first.'
         : `The reason given is "${reason}".`;
-      return setNotice({ title: 'Could not sign in', body });
+      setNotice({ title: 'Could not sign in', body });
+      return;
     }
     const holders =
       reason === 'device_blocked' ? accounts.filter(({ role }) => role === person.role) : [person];

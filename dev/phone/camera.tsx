@@ -1,11 +1,10 @@
 import type { Live } from '@emt/client';
 import { taskElevators, verifyingScan, type TaskFile } from '@emt/domain';
+import { useTaskId } from '@emt/mobile/src/features/visit/task-scope';
 import { useClient, useLive } from '@emt/mobile/src/hooks';
-import type { ScreenProps } from '@emt/mobile/src/navigation/routes';
 import { Scanner } from '@emt/mobile/src/platform/browser/scanner';
 import { Viewfinder } from '@emt/mobile/src/platform/browser/viewfinder';
 import type { Camera, ScannerProps, ViewfinderProps } from '@emt/mobile/src/platform/platform';
-import { useRoute } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { createCanvasCamera } from '../canvas-camera';
 import { pictureOf, type Controls, type Subject } from '../controls';
@@ -28,8 +27,7 @@ export function createDrawnCamera(controls: Live<Controls>): Camera {
 
   /** Points the lens at what the dev page names, or else at what the open task needs. */
   function useAim(needed: (file: TaskFile) => Subject | undefined): void {
-    const { taskId } = useRoute<ScreenProps<'Task'>['route']>().params;
-    const task = useLive(useClient().task(taskId));
+    const task = useLive(useClient().task(useTaskId()));
     const { camera } = useLive(controls);
     const subject = typeof camera === 'object' ? camera : task && needed(task.file);
     const picture = subject && pictureOf(subject);

@@ -7,8 +7,10 @@ type Notifications = Pick<Ports, 'notify'> & Pick<Platform, 'requestNotification
 
 /** A browser shows no notification for a frame, so the dev page draws them over the phone. */
 export const createPageNotifications = ({ tell, listen }: PageLink): Notifications => ({
-  notify: ({ kind, taskId }, language) =>
-    Promise.resolve(tell({ kind: 'notification', taskId, ...notificationText(kind, language) })),
+  notify({ kind, taskId }, language) {
+    tell({ kind: 'notification', taskId, ...notificationText(kind, language) });
+    return Promise.resolve();
+  },
   requestNotifications: () => Promise.resolve(),
   onNotificationOpened: (open) =>
     listen((message) => {

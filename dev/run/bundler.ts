@@ -1,12 +1,12 @@
 import { createServer } from 'node:http';
-import { listen, type Listening } from '../listen';
+import { listen } from '../listen';
 import { startChild } from './child';
 
 /** Starts Metro on dev/phone. `built` resolves once the first bundle is ready. */
-export async function startBundler(): Promise<Listening & { built: () => Promise<void> }> {
+export async function startBundler(): Promise<{ url: string; built: () => Promise<void> }> {
   const { url, stop: freePort } = await listen(createServer());
   await freePort();
-  const { answers, stop } = startChild(
+  const { answers } = startChild(
     'expo/bin/cli',
     ['start', 'dev/phone', '--web', '--localhost', '--port', new URL(url).port],
     {
@@ -23,7 +23,6 @@ export async function startBundler(): Promise<Listening & { built: () => Promise
   );
   return {
     url,
-    stop,
     async built() {
       const [, bundle = '/'] = /<script src="([^"]+)"/.exec(await answers(url)) ?? [];
       await answers(url + bundle);

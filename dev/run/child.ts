@@ -12,6 +12,15 @@ export interface Child {
 
 export const rootFolder = fileURLToPath(new URL('../..', import.meta.url));
 
+const children: { ended: Promise<unknown>; stop: Child['stop'] }[] = [];
+const ownExitMs = 2000;
+
+/** A terminal signals the children too, and a second signal would cut their shutdown short. So they get a moment. */
+export async function stopChildren(): Promise<void> {
+  await Promise.race([Promise.all(children.map(({ ended }) => ended)), setTimeout(ownExitMs)]);
+  await Promise.all(children.map(({ stop }) => stop()));
+}
+
 /** Runs a package's command with no shell in between, so that a signal reaches it. It ends when this process does. */
 export function startChild(command: string, args: string[], { env, ...options }: SpawnOptions): Child {
   const script = createRequire(import.meta.url).resolve(command);
@@ -24,6 +33,12 @@ export function startChild(command: string, args: string[], { env, ...options }:
   process.on('exit', kill);
   const ended = once(child, 'exit').then(() => process.off('exit', kill));
 
+  async function stop(): Promise<void> {
+    kill();
+    await ended;
+  }
+  children.push({ ended, stop });
+
   return {
     async answers(url) {
       while (child.exitCode === null && child.signalCode === null) {
@@ -33,9 +48,6 @@ export function startChild(command: string, args: string[], { env, ...options }:
       }
       throw new Error(`${command} ended before ${url} answered.`);
     },
-    async stop() {
-      kill();
-      await ended;
-    },
+    stop,
   };
 }

@@ -7,6 +7,7 @@ export interface Phone {
   section: Locator;
   bezel: Locator;
   app: FrameLocator;
+  language: Language;
   t: Translate;
   /** Presses the row or button that has this in its name. Of several it takes the last, which is the big one. */
   tap: (name: string) => Promise<void>;
@@ -21,6 +22,7 @@ export function phoneIn(page: Page, name: 'Technician' | 'Supervisor', language:
     section,
     bezel: section.locator('.bezel'),
     app,
+    language,
     t: createTranslator(language),
     tap: (name) => app.getByRole('button', { name }).last().click(),
     openTab: (name) => app.getByRole('tab', { name }).click(),

@@ -16,6 +16,12 @@ async function shoot(name: string, subject: Page | Locator): Promise<void> {
   await saveScreenshot(name, await subject.screenshot({ omitBackground: true, style }));
 }
 
+const scrollTo = (text: Locator): Promise<void> =>
+  text.evaluate((element) => {
+    element.style.scrollMarginTop = '20px';
+    element.scrollIntoView();
+  });
+
 async function handTo(page: Page, person: Person): Promise<Phone> {
   const phone = phoneIn(page, 'Technician', person.language);
   await phone.section.getByRole('combobox').selectOption(person.id);
@@ -23,23 +29,32 @@ async function handTo(page: Page, person: Person): Promise<Phone> {
   return phone;
 }
 
-async function doShortVisit({ app, bezel, t, tap }: Phone): Promise<void> {
-  async function photograph(): Promise<void> {
-    await tap(t('media.take.photo'));
-    await tap(t('camera.shutter'));
-    await app.getByRole('dialog').waitFor({ state: 'hidden' });
-  }
+async function photograph({ app, t, tap }: Phone): Promise<void> {
+  await tap(t('media.take.photo'));
+  await tap(t('camera.shutter'));
+  await app.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
+/** Begins the visit to the elevator that has a history, and goes as far as its first reading. */
+async function measureLining(phone: Phone, reading: string): Promise<void> {
+  const { app, language, t, tap } = phone;
   await tap(sites.yasmin.name);
   for (const step of ['check_in', 'start', 'scan'] as const) await tap(t(`step.${step}`));
-  await photograph();
+  await photograph(phone);
   await tap(t('step.checklist'));
-  await app.getByRole('textbox', { name: labelIn(brakeLining.label, 'en') }).fill('4.3');
+  await app.getByRole('textbox', { name: labelIn(brakeLining.label, language) }).fill(reading);
+}
+
+async function doShortVisit(phone: Phone): Promise<void> {
+  const { app, bezel, t, tap } = phone;
+  await measureLining(phone, '4.3');
   await app.getByRole('radio', { name: 'Good' }).click();
   await app.getByRole('radio', { name: t('answer.true') }).click();
   await tap(t('common.back'));
+  await scrollTo(app.getByRole('heading', { name: t('visit.steps') }));
   await shoot('phone-english', bezel);
   await tap(t('step.after'));
-  await photograph();
+  await photograph(phone);
   for (const key of ['step.check_out', 'step.report', 'preview.submit'] as const) await tap(t(key));
   await app.getByText(t('visit.submitted')).first().waitFor();
 }
@@ -59,9 +74,16 @@ export async function tour(page: Page): Promise<void> {
   await supervisor.openTab(t('tab.Approvals'));
   await supervisor.tap(sites.yasmin.name);
   await supervisor.tap(t('review.approveAndNext'));
-  const pdf = await page.getByRole('link', { name: '.pdf' }).getAttribute('href');
-  await saveFirstPage('report', await (await page.request.get(String(pdf))).body());
+  await supervisor.app.getByRole('heading', { name: sites.yasmin.name }).first().waitFor({ state: 'hidden' });
   await supervisor.tap(t('common.back'));
+  await supervisor.tap(sites.hittin.name);
+  await supervisor.tap(t('review.approveAndNext'));
+  const pdf = page.getByRole('listitem').filter({ hasText: sites.hittin.name }).getByRole('link');
+  await saveFirstPage(
+    'report',
+    await (await page.request.get(String(await pdf.getAttribute('href')))).body(),
+  );
+
   await technician.tap(t('common.back'));
   await page.getByRole('button', { name: 'Push an emergency' }).click();
   await technician.section.getByRole('button', { name: t('system.task_assigned.title') }).click();
@@ -71,15 +93,12 @@ export async function tour(page: Page): Promise<void> {
   await shoot('phone-arabic', fahad.bezel);
 
   const unni = await handTo(page, people.unni);
-  await unni.tap(sites.yasmin.name);
-  for (const step of ['check_in', 'start', 'checklist'] as const) await unni.tap(unni.t(`step.${step}`));
-  await unni.app
-    .getByText(labelIn(brakeLining.label, 'ml'))
-    .evaluate((label) => label.parentElement?.scrollIntoView());
+  await measureLining(unni, '4.2');
+  await scrollTo(unni.app.getByText(labelIn(brakeLining.label, unni.language)));
   await shoot('phone-malayalam', unni.bezel);
 
   await page.getByRole('button', { name: 'At a desk' }).click();
-  await page.setViewportSize({ width: 1220, height: 920 });
+  await page.setViewportSize({ width: 1500, height: 920 });
   await supervisor.tap(sites.murabba.name);
   await shoot('review', supervisor.bezel);
 }
