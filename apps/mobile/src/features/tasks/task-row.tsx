@@ -2,7 +2,7 @@ import { nameOf } from '@emt/domain';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badges, Indicator, Inline, space, Text, Touchable, useTheme } from '../../design';
-import { useClient, useLanguage, useLive, useToday } from '../../hooks';
+import { useClient, useLanguage, useLiveInView, useToday } from '../../hooks';
 import { ConditionBadges, StatusBadge, SyncBadge, VisitTypeBadge } from './task-badges';
 import { isOwn } from './task-files';
 
@@ -24,7 +24,7 @@ export const TaskRow = memo(function TaskRow({
   const { format } = useLanguage();
   const { colors } = useTheme();
   const { startMs, endMs } = useToday();
-  const view = useLive(useClient().task(taskId));
+  const view = useLiveInView(useClient().task(taskId));
   if (!view) return null;
   const { file, sync } = view;
   const atMs = Date.parse(file.scheduledAt);
