@@ -1,10 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import { dayMs } from '../support/clock';
 import { site, type Team } from '../support/company';
 import { entriesFor, submitVisit } from '../support/entries';
 import type { TestGateway } from '../support/gateway';
+import { inspect } from './axe';
 import { addTaskAt } from './sites';
-import { expect, test, type Phone } from './support';
+import { expect, test } from './support';
 
 /** A day that puts every kind of row on a supervisor's screens. */
 async function fillDay(gateway: TestGateway, team: Team) {
@@ -46,21 +46,6 @@ async function fillDay(gateway: TestGateway, team: Team) {
     },
   );
   await technician.save(entries.answer(flawed.elevatorIds[0], 'alarm', false), entries.media('after', 1000));
-}
-
-async function inspect({ page }: Phone, screen: string) {
-  // The app has no frames, so axe can work within the page and need not open another for each screen.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect
-    .soft(
-      grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-      screen,
-    )
-    .toEqual([]);
 }
 
 const looks = [
