@@ -116,3 +116,28 @@ test('a write that fails says "Not saved", shows no answer, and keeps what was t
   await phone.tap('common.retry');
   await erpHas({ answers: [{ itemKey: 'lining', value: 6.5 }] });
 });
+
+test('a long checklist leads to the required item that is still open', async ({ gateway, openVisit }) => {
+  const optional = Array.from({ length: 30 }, (_, index) => ({
+    key: `check-${index}`,
+    kind: 'bool',
+    required: false,
+    label: { en: `Check ${index}` },
+  }));
+  await gateway.erp.save('checklist-templates', {
+    ...template,
+    id: 'long',
+    items: [...optional, ...template.items],
+  });
+  const { phone } = await openVisit({ checklistTemplateId: 'long' });
+  const alarm = phone.page.getByRole('radiogroup', { name: 'Alarm works' });
+  await phone.arrive();
+  await phone.row('step.checklist').click();
+  await phone.button('checklist.showNext', { count: 2 }).click();
+  await expect(alarm).toBeInViewport();
+
+  await phone.tap('common.back');
+  await phone.row('step.report').click();
+  await phone.named('Brake lining').click();
+  await expect(phone.entry('lining')).toBeInViewport();
+});

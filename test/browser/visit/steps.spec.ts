@@ -1,3 +1,4 @@
+import { dayMs } from '../../support/clock';
 import { site } from '../../support/company';
 import { submitVisit } from '../../support/entries';
 import { expect, test } from './fixtures';
@@ -186,4 +187,40 @@ test('among 34 elevators a scan leads straight to its checklist, and the list sh
   await expect(phone.page.getByRole('button', { name: 'Lift' })).toHaveText([
     /Lift 21.*2 of 2 answered.*Verified/,
   ]);
+});
+
+test('Navigate and Call hand over to other apps, and a task that leaves the phone is read online', async ({
+  team,
+  openVisit,
+}) => {
+  const { taskId, phone } = await openVisit({}, { language: 'ar' });
+  const opened = await phone.page.evaluateHandle(() => {
+    const urls: string[] = [];
+    window.open = (url) => (urls.push(String(url)), null);
+    navigation.addEventListener('navigate', (event) => {
+      if (event.destination.url.startsWith(location.origin)) return;
+      urls.push(event.destination.url);
+      event.preventDefault();
+    });
+    return urls;
+  });
+  await phone.goOffline();
+  await phone.tap('visit.navigate');
+  await phone.tap('visit.call');
+  await expect
+    .poll(() => opened.jsonValue())
+    .toEqual([
+      'https://www.google.com/maps/dir/?api=1&destination=24.7136%2C46.6753&travelmode=driving&dir_action=navigate',
+      `tel:${team.client.whatsappNumber}`,
+    ]);
+
+  await phone.goOnline();
+  await team.addTask({
+    id: taskId,
+    scheduledAt: new Date(Date.now() + 30 * dayMs).toISOString(),
+    notes: 'Put off for a month',
+  });
+  await phone.sees('Put off for a month');
+  await expect(phone.text('visit.readOnly')).toBeVisible();
+  await expect(phone.row('step.check_in')).toBeHidden();
 });

@@ -19,8 +19,14 @@ export async function addHistory(gateway: TestGateway, team: Team, linings: numb
 }
 
 /** Stops at every screen of an open emergency on lifts A and B. */
-export async function tour(phone: Technician, team: Team, stopAt: (screen: string) => Promise<void>) {
+export async function tour(phone: Technician, team: Team, look: (screen: string) => Promise<void>) {
   const { page, t } = phone;
+  async function stopAt(screen: string) {
+    // A screen is drawn over several frames, and is whole once the page has nothing left to do.
+    await page.getByRole('heading').first().waitFor();
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    await look(screen);
+  }
   const back = () => phone.tap('common.back');
   await phone.button('step.acknowledge').waitFor();
   await stopAt('Task');

@@ -1,9 +1,13 @@
-import { signatureBox } from '@emt/domain';
+import { lastStatusChangeId, signatureBox } from '@emt/domain';
+import { entriesFor } from '../../support/entries';
+import type { TestGateway } from '../../support/gateway';
 import { expect, test } from './fixtures';
 import { technicianWith } from './technician';
 import { addHistory } from './tour';
 
 const numberLike = (number: string, prefix: string) => number.replace('+96655', prefix);
+const templatesTo = ({ whatsapp }: TestGateway, number: string) =>
+  whatsapp.inbox(number).map(({ template }) => template);
 
 test('an emergency reaches WhatsApp, and its clock runs from one tap to the next, offline', async ({
   gateway,
@@ -90,9 +94,7 @@ test('bad answers become findings, and an unsafe one raised offline alerts the s
     serviceStates: [{ elevatorId: team.liftB.id, outOfService: true }],
   });
   for (const number of [whatsappNumber, team.client.whatsappNumber])
-    await expect
-      .poll(() => gateway.whatsapp.inbox(number).map(({ template }) => template))
-      .toContain('elevator_unsafe');
+    await expect.poll(() => templatesTo(gateway, number)).toContain('elevator_unsafe');
 });
 
 test('"Cannot continue" reaches the ERP and the supervisor, and the next check-in clears it', async ({
@@ -152,7 +154,7 @@ test("an elevator's history is read offline, pre-fills nothing, and its finding 
   const supervisor = technicianWith(await openPhone({ as: team.supervisor }));
   await supervisor.tab('tab.Approvals').click();
   await supervisor.named(team.client.name).click();
-  await supervisor.named(team.liftA.model).click();
+  await supervisor.row('review.elevator').click();
   for (const printable of [
     'elevator.logbook',
     'elevator.elevator_label',
@@ -169,7 +171,7 @@ test('parts and a signature taken offline go into the report and to the ERP', as
   team,
   openVisit,
 }) => {
-  const { phone, erpHas } = await openVisit();
+  const { taskId, phone, erpHas } = await openVisit();
   const { page } = phone;
   await phone.installed();
   await phone.goOffline();
@@ -214,7 +216,9 @@ test('parts and a signature taken offline go into the report and to the ERP', as
       },
     ],
   });
-  await expect
-    .poll(() => gateway.whatsapp.inbox(team.client.whatsappNumber).at(-1)?.text)
-    .toContain('Awaiting approval');
+
+  await erpHas({ media: [{ uploadState: 'done' }, { uploadState: 'done' }] });
+  const after = lastStatusChangeId(await gateway.erp.task(taskId));
+  await (await gateway.signIn(team.supervisor.employeeCode)).save(entriesFor(taskId).approve({ after }));
+  await expect.poll(() => templatesTo(gateway, team.client.whatsappNumber)).toContain('task_report');
 });

@@ -71,4 +71,10 @@ export const checklist = {
     bn: 'রিডিং, পুরোনো থেকে নতুন: {{values}}',
     ml: 'റീഡിങ്ങുകൾ, പഴയത് ആദ്യം: {{values}}',
   },
+  'checklist.onTo': {
+    en: 'On to {{elevator}}',
+    ar: 'الانتقال إلى {{elevator}}',
+    bn: 'এরপর {{elevator}}',
+    ml: 'അടുത്തത് {{elevator}}',
+  },
 } as const satisfies Messages;

@@ -18,8 +18,8 @@ export const media = {
   'media.used': {
     en: '{{taken}} of {{limit}} used',
     ar: 'استُخدم {{taken}} من {{limit}}',
-    bn: '{{limit}}টির মধ্যে {{taken}}টি তোলা হয়েছে',
-    ml: '{{limit}}-ൽ {{taken}} എടുത്തു',
+    bn: 'তোলা হয়েছে: {{taken}} / {{limit}}',
+    ml: 'എടുത്തത്: {{taken}} / {{limit}}',
   },
   'media.none.before': {
     en: 'Show how you found it',

@@ -12,8 +12,8 @@ export const preview = {
   'preview.progress': {
     en: '{{done}} of {{total}}',
     ar: '{{done}} من {{total}}',
-    bn: '{{total}}টির মধ্যে {{done}}',
-    ml: '{{total}}-ൽ {{done}}',
+    bn: '{{done}} / {{total}}',
+    ml: '{{done}} / {{total}}',
   },
   'preview.draft': { en: 'Draft', ar: 'مسودة', bn: 'খসড়া', ml: 'കരട്' },
   'preview.approved': { en: 'Approved', ar: 'معتمد', bn: 'অনুমোদিত', ml: 'അംഗീകരിച്ചു' },
@@ -35,8 +35,8 @@ export const preview = {
   'preview.answered': {
     en: '{{done}} of {{total}} answered',
     ar: 'أُجيب عن {{done}} من {{total}}',
-    bn: '{{total}}টির মধ্যে {{done}}টির উত্তর হয়েছে',
-    ml: '{{total}}-ൽ {{done}} ഉത്തരങ്ങൾ',
+    bn: 'উত্তর হয়েছে: {{done}} / {{total}}',
+    ml: 'ഉത്തരം നൽകിയത്: {{done}} / {{total}}',
   },
   'preview.unanswered': { en: 'Not answered', ar: 'دون إجابة', bn: 'উত্তর নেই', ml: 'ഉത്തരമില്ല' },
   'preview.pdf': {
@@ -56,7 +56,7 @@ export const preview = {
     en: 'Submit for approval',
     ar: 'إرسال للاعتماد',
     bn: 'অনুমোদনের জন্য জমা দিন',
-    ml: 'അംഗീകാരത്തിന് അയയ്ക്കുക',
+    ml: 'സമർപ്പിക്കുക',
   },
   'missing.title': { en: 'Still missing', ar: 'ما زال ناقصًا', bn: 'এখনও বাকি', ml: 'ഇനി വേണ്ടത്' },
   'missing.scan': {

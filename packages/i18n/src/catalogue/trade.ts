@@ -79,7 +79,7 @@ export const trade = {
     en: 'Mark as fixed',
     ar: 'تسجيل الإصلاح',
     bn: 'ঠিক হয়েছে বলে জানান',
-    ml: 'പരിഹരിച്ചതായി കുറിക്കുക',
+    ml: 'ഇത് പരിഹരിച്ചു',
   },
   'findings.fixed': { en: 'Fixed', ar: 'أُصلحت', bn: 'ঠিক হয়েছে', ml: 'പരിഹരിച്ചു' },
   'findings.reopen': {

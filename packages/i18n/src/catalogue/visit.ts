@@ -118,7 +118,7 @@ export const visit = {
   'step.acknowledge': { en: 'Acknowledge', ar: 'تأكيد الاستلام', bn: 'গ্রহণ করুন', ml: 'ഏറ്റെടുക്കുക' },
   'step.check_in': { en: 'Check in', ar: 'تسجيل الوصول', bn: 'চেক-ইন', ml: 'ചെക്ക്-ഇൻ' },
   'step.start': { en: 'Start work', ar: 'بدء العمل', bn: 'কাজ শুরু করুন', ml: 'ജോലി തുടങ്ങുക' },
-  'step.scan': { en: 'Scan unit', ar: 'مسح رمز المصعد', bn: 'লিফট স্ক্যান করুন', ml: 'ലിഫ്റ്റ് സ്കാൻ ചെയ്യുക' },
+  'step.scan': { en: 'Scan unit', ar: 'مسح رمز المصعد', bn: 'লিফট স্ক্যান করুন', ml: 'സ്കാൻ ചെയ്യുക' },
   'step.before': { en: 'Media: before', ar: 'الوسائط: قبل العمل', bn: 'আগের ছবি ও ভিডিও', ml: 'മീഡിയ: മുമ്പ്' },
   'step.checklist': { en: 'Checklist', ar: 'قائمة الفحص', bn: 'চেকলিস্ট', ml: 'ചെക്ക്‌ലിസ്റ്റ്' },
   'step.after': { en: 'Media: after', ar: 'الوسائط: بعد العمل', bn: 'পরের ছবি ও ভিডিও', ml: 'മീഡിയ: ശേഷം' },

@@ -17,7 +17,8 @@ import {
 import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { ElevatorGone } from '../elevator/elevator-rows';
-import { elevatorProgress, progressOf } from '../visit/progress';
+import { Trailing } from '../visit/pacing';
+import { elevatorProgress, nextStep, progressOf } from '../visit/progress';
 import { stepIcons, useSteps } from '../visit/steps';
 import { useEditable, useTaskValue, useWorkBarred } from '../visit/task-scope';
 import { ItemList } from './item-list';
@@ -32,7 +33,7 @@ function Tally({ elevatorId }: { elevatorId: string }): ReactNode {
   const done = total - useMissingKeys(elevatorId).length;
   if (total === 0) return null;
   return (
-    <>
+    <Trailing>
       <Inline style={[styles.tally, { backgroundColor: colors.plate }]}>
         <Text variant="caption" color="quiet">
           {t('checklist.required')}
@@ -44,7 +45,7 @@ function Tally({ elevatorId }: { elevatorId: string }): ReactNode {
         label={t('step.checklist')}
         tone={done === total ? 'good' : 'brand'}
       />
-    </>
+    </Trailing>
   );
 }
 
@@ -61,13 +62,23 @@ function Onward({
   const barred = useWorkBarred();
   const missingKeys = useMissingKeys(elevatorId);
   const [first] = missingKeys;
-  if (first === undefined || barred) return <Button kind="main" {...next} />;
+  const label = useTaskValue(({ file }) => {
+    const step = nextStep(file);
+    const other = step.kind === 'checklist' && elevatorProgress(file, step.elevatorId ?? null);
+    return other ? t('checklist.onTo', { elevator: other.label }) : next.label;
+  });
   return (
-    <Button
-      icon={ArrowDown}
-      label={t('checklist.showNext', { count: missingKeys.length })}
-      onPress={() => onSeek(first)}
-    />
+    <Trailing>
+      {first === undefined || barred ? (
+        <Button kind="main" {...next} label={label} />
+      ) : (
+        <Button
+          icon={ArrowDown}
+          label={t('checklist.showNext', { count: missingKeys.length })}
+          onPress={() => onSeek(first)}
+        />
+      )}
+    </Trailing>
   );
 }
 

@@ -2,7 +2,7 @@ import { memo, useEffect, useRef, type ComponentProps, type ReactNode, type Ref 
 import { StyleSheet, View } from 'react-native';
 import { Section, space } from '../../design';
 import { useLanguage } from '../../hooks';
-import { useGradually } from '../visit/gradually';
+import { useGradually } from '../visit/pacing';
 import { progressOf } from '../visit/progress';
 import { useTaskValue } from '../visit/task-scope';
 import { ItemPlate } from './item-plate';

@@ -1,9 +1,9 @@
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { Button, List, Screen, SearchBar } from '../../design';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { Button, Indicator, Rows, Screen, SearchBar, Section } from '../../design';
 import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { NoMatches } from '../tasks/no-matches';
-import { idOf } from '../tasks/task-files';
+import { useGradually } from '../visit/pacing';
 import { isUnfinished, progressOf, type ElevatorProgress } from '../visit/progress';
 import { stepIcons, useSteps } from '../visit/steps';
 import { useTaskValue, useWorkBarred } from '../visit/task-scope';
@@ -20,7 +20,7 @@ function stageOf(elevator: ElevatorProgress, required: number): (typeof stages)[
 /** A task's elevators by what is left of each. The quickest way to the right one is to scan it. */
 export function ElevatorsScreen({ route }: ScreenProps<'Elevators'>): ReactNode {
   const { opens } = route.params;
-  const { t } = useLanguage();
+  const { t, format } = useLanguage();
   const { take, next } = useSteps();
   const barred = useWorkBarred();
   const elevators = useTaskValue(({ file }) => progressOf(file).elevators);
@@ -28,24 +28,17 @@ export function ElevatorsScreen({ route }: ScreenProps<'Elevators'>): ReactNode 
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);
 
-  const sections = useMemo(() => {
-    const found = findElevators(elevators, query);
-    return stages.map((key) => ({
-      key,
-      title: t(`elevator.${key}`),
-      items: found.filter((each) => stageOf(each, required) === key),
-    }));
-  }, [elevators, query, required, t]);
-  const renderItem = useCallback(
-    (elevator: ElevatorProgress) => <ElevatorRow elevator={elevator} opens={opens} />,
-    [opens],
-  );
+  const found = findElevators(elevators, query);
+  const sections = stages.map((stage) => ({
+    stage,
+    members: found.filter((each) => stageOf(each, required) === stage),
+  }));
+  const drawn = new Set(sections.flatMap(({ members }) => members).slice(0, useGradually(found.length, 4)));
   const scan = { label: t('step.scan'), icon: stepIcons.scan, onPress: () => take({ kind: 'scan' }) };
 
   return (
     <Screen
       title={t(opens === 'Checklist' ? 'step.checklist' : 'preview.elevators')}
-      scroll={false}
       top={
         elevators.length >= searchedFrom && (
           <SearchBar label={t('elevator.search')} value={typed} onChangeText={setTyped} />
@@ -55,7 +48,23 @@ export function ElevatorsScreen({ route }: ScreenProps<'Elevators'>): ReactNode 
         !barred && <Button kind="main" {...(elevators.every(({ verified }) => verified) ? next : scan)} />
       }
     >
-      <List query={query} sections={sections} keyOf={idOf} renderItem={renderItem} empty={<NoMatches />} />
+      {found.length === 0 && <NoMatches />}
+      {sections.map(
+        ({ stage, members }) =>
+          members.some((each) => drawn.has(each)) && (
+            <Section
+              key={stage}
+              title={t(`elevator.${stage}`)}
+              end={<Indicator value={format.number(members.length)} />}
+            >
+              <Rows>
+                {members.map(
+                  (each) => drawn.has(each) && <ElevatorRow key={each.id} elevator={each} opens={opens} />,
+                )}
+              </Rows>
+            </Section>
+          ),
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { useLanguage } from '../../hooks';
 import { answerText, headingOf } from '../checklist/wording';
 import { ElevatorBadges } from '../elevator/elevator-badges';
 import { FindingFacts, severityLooks } from '../findings/finding-facts';
-import { useGradually } from '../visit/gradually';
+import { useGradually } from '../visit/pacing';
 
 const Line = memo(function Line({ item, value, healthy }: ReportLine): ReactNode {
   const wording = useLanguage();

@@ -7,7 +7,7 @@ import { Banner } from '../../design';
 import { describeFailure, useLanguage, type Wording } from '../../hooks';
 import { isOnSite } from '../visit/progress';
 import { stepIcons, type Steps } from '../visit/steps';
-import { useTask } from '../visit/task-scope';
+import { useEditable, useTask } from '../visit/task-scope';
 
 const lines = (...texts: (string | null)[]): string => texts.filter(Boolean).join('\n');
 
@@ -32,6 +32,7 @@ export function Notices({ steps }: { steps: Steps }): ReactNode {
   const wording = useLanguage();
   const { t } = wording;
   const view = useTask();
+  const editable = useEditable();
   const standing = standingOf(view, wording);
   const hold = activeHold(view.file);
   const checkOut = {
@@ -42,14 +43,14 @@ export function Notices({ steps }: { steps: Steps }): ReactNode {
   };
   return (
     <>
-      {standing && <Banner {...standing} />}
+      {standing ? <Banner {...standing} /> : !editable && <Banner tone="quiet" title={t('visit.readOnly')} />}
       {hold && (
         <Banner
           tone="caution"
           icon={CirclePause}
           title={t('hold.title')}
           detail={lines(t(`holdReason.${hold.reason}`), hold.note)}
-          action={isOnSite(view.file) ? checkOut : undefined}
+          action={editable && isOnSite(view.file) ? checkOut : undefined}
         />
       )}
     </>

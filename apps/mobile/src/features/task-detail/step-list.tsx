@@ -6,6 +6,7 @@ import { Badge, CallButton, Plate, Row, Section, useConfirm, type StepState } fr
 import { useLanguage, type Wording } from '../../hooks';
 import { SyncBadge } from '../tasks/task-badges';
 import { ActionRow } from '../visit/action-row';
+import { Trailing } from '../visit/pacing';
 import { flagText } from '../visit/presence';
 import { isOnSite, nextStep, nextWork, progressOf, type Step } from '../visit/progress';
 import { stepIcons, type Steps } from '../visit/steps';
@@ -93,35 +94,37 @@ export function StepList({ steps }: { steps: Steps }): ReactNode {
 
   return (
     <Section title={t('visit.steps')} end={<Sent />}>
-      <Plate style={styles.shaft}>
-        {stops.map((stop, index) => {
-          const { kind, detail, warnings } = stop;
-          const row = {
-            title: t(kind === 'report' && !editable ? 'preview.report' : `step.${kind}`),
-            detail,
-            start: (
-              <CallButton
-                state={stateOf(stop)}
-                icon={stepIcons[kind]}
-                shaft={{ above: index > 0, below: index < stops.length - 1 }}
+      <Trailing>
+        <Plate style={styles.shaft}>
+          {stops.map((stop, index) => {
+            const { kind, detail, warnings } = stop;
+            const row = {
+              title: t(kind === 'report' && !editable ? 'preview.report' : `step.${kind}`),
+              detail,
+              start: (
+                <CallButton
+                  state={stateOf(stop)}
+                  icon={stepIcons[kind]}
+                  shaft={{ above: index > 0, below: index < stops.length - 1 }}
+                />
+              ),
+              children: warnings?.map((label) => (
+                <Badge key={label} icon={TriangleAlert} tone="caution" label={label} />
+              )),
+            };
+            if (isSpent(stop)) return <Row key={kind} {...row} />;
+            const waits = editable && !arrived && kind !== 'check_in' && kind !== 'report';
+            return (
+              <ActionRow
+                key={kind}
+                {...row}
+                disabledReason={waits ? t('failure.check_in_required') : null}
+                onPress={async () => (await isMeant(kind)) && steps.take({ kind })}
               />
-            ),
-            children: warnings?.map((label) => (
-              <Badge key={label} icon={TriangleAlert} tone="caution" label={label} />
-            )),
-          };
-          if (isSpent(stop)) return <Row key={kind} {...row} />;
-          const waits = editable && !arrived && kind !== 'check_in' && kind !== 'report';
-          return (
-            <ActionRow
-              key={kind}
-              {...row}
-              disabledReason={waits ? t('failure.check_in_required') : null}
-              onPress={async () => (await isMeant(kind)) && steps.take({ kind })}
-            />
-          );
-        })}
-      </Plate>
+            );
+          })}
+        </Plate>
+      </Trailing>
     </Section>
   );
 }

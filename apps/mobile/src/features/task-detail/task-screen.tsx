@@ -2,7 +2,7 @@ import { activeHold } from '@emt/domain';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { Button, IconButton, Screen } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ElevatorSummary } from '../elevator/elevator-rows';
 import { EmergencyPanel } from '../emergency/emergency-panel';
 import { SyncStrips } from '../sync/sync-strips';
+import { useGradually } from '../visit/pacing';
 import { useSteps } from '../visit/steps';
 import { useEditable, useTaskId, useTaskValue } from '../visit/task-scope';
 import { Extras } from './extras';
@@ -18,6 +19,20 @@ import { Notices } from './notices';
 import { ClientFacts, Site } from './site';
 import { StepList } from './step-list';
 import { WorkNote } from './work-note';
+
+/** These lie below the first screenful, so they are drawn one to a frame. */
+const BelowSteps = memo(function BelowSteps(): ReactNode {
+  const editable = useEditable();
+  const frame = useGradually(5, 1);
+  return (
+    <>
+      {frame > 1 && <ElevatorSummary />}
+      {frame > 2 && <WorkNote />}
+      {frame > 3 && editable && <Extras />}
+      {frame > 4 && <ClientFacts />}
+    </>
+  );
+});
 
 interface TaskDetailProps {
   onSwitch: (taskId: string) => void;
@@ -35,8 +50,6 @@ export function TaskDetail({ onSwitch, top }: TaskDetailProps): ReactNode {
     scheduledAt,
     visitType,
   }));
-  // What lies below the first screenful is drawn a moment later, so that the task opens at once.
-  const opened = useDeferredValue(true, false);
   const onward = firstOpenId !== undefined && {
     label: t('visit.next'),
     icon: ArrowRight,
@@ -48,8 +61,8 @@ export function TaskDetail({ onSwitch, top }: TaskDetailProps): ReactNode {
   const scroll = useRef<ScrollView>(null);
   const holdId = useTaskValue(({ file }) => activeHold(file)?.id);
   useEffect(() => {
-    if (opened) scroll.current?.scrollTo({ y: 0, animated: false });
-  }, [opened, editable, holdId]);
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [editable, holdId]);
 
   return (
     <Screen
@@ -83,14 +96,7 @@ export function TaskDetail({ onSwitch, top }: TaskDetailProps): ReactNode {
       {visitType === 'emergency' && <EmergencyPanel />}
       <Site />
       <StepList steps={steps} />
-      {opened && (
-        <>
-          <ElevatorSummary />
-          <WorkNote />
-          {editable && <Extras />}
-          <ClientFacts />
-        </>
-      )}
+      <BelowSteps />
     </Screen>
   );
 }

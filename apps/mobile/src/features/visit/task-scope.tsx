@@ -2,8 +2,15 @@ import type { Live, TaskView } from '@emt/client';
 import { checkEditable, latestVisit } from '@emt/domain';
 import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import Ban from 'lucide-react-native/icons/ban';
-import { createContext, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
-import { EmptyState, Screen } from '../../design';
+import {
+  createContext,
+  useDeferredValue,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import { BlankScreen, EmptyState, Screen } from '../../design';
 import { describeFailure, useClient, useLanguage, useLive, valueOf } from '../../hooks';
 import { useProvided } from '../../hooks/services';
 import { useAppNavigation } from '../../navigation/routes';
@@ -46,6 +53,10 @@ export function TaskScope({ taskId, children }: { taskId: string; children: Reac
     return first && { taskId, onPhone, view: whileFocused(live, first, navigation) };
   }, [taskId, onPhone, live, fetched, navigation]);
 
+  // The tap is answered with an empty frame, and the screen is drawn into it in slices that hold nothing up.
+  const opened = useDeferredValue(true, false);
+
+  if (!opened) return <BlankScreen>{null}</BlankScreen>;
   if (scope)
     return (
       <TaskContext key={taskId} value={scope}>
