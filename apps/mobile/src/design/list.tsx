@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, useFlashListContext, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLanguage } from '../hooks/language';
 import { Stack } from './layout';
 import { Section } from './plate';
@@ -46,6 +46,19 @@ function linesOf<Item>(
     last: index === items.length - 1,
   }));
   return title && items.length > 0 ? [{ kind: 'heading', key, title, count: items.length }, ...lines] : lines;
+}
+
+/** A row's measurement can arrive after a search has shortened the list, and FlashList throws if it hears of it. */
+function Cell({ index, onLayout, ...rest }: ViewProps & { index: number }): ReactNode {
+  const list = useFlashListContext();
+  return (
+    <View
+      {...rest}
+      onLayout={(event) => {
+        if (list?.getRef()?.getLayout(index)) onLayout?.(event);
+      }}
+    />
+  );
 }
 
 const lineKey = (line: Line<unknown>): string => line.key;
@@ -104,6 +117,7 @@ export function List<Item>({
     <FlashList
       ref={list}
       data={lines}
+      CellRendererComponent={Cell}
       keyExtractor={lineKey}
       getItemType={lineKind}
       renderItem={renderLine}

@@ -86,7 +86,7 @@ export function useShowFailure(): (failure: Pick<Failure, 'reason'>) => void {
   );
 }
 
-interface Command {
+export interface Command {
   /** Resolves with whether it worked. A failure is shown as a toast, and a second tap meanwhile does nothing. */
   run: (command: () => Promise<Result<unknown>>) => Promise<boolean>;
   busy: boolean;

@@ -46,13 +46,9 @@ export async function approveClean(
   client: Pick<Client, 'task' | 'work'>,
   taskIds: readonly string[],
 ): Promise<Result<number>> {
-  let count = 0;
-  for (const taskId of taskIds) {
-    const view = client.task(taskId).get();
-    if (!view || !queueOf([view])[0]?.clean) continue;
-    const result = await client.work.changeStatus(taskId, 'approve');
-    if (!result.ok) return result;
-    count += 1;
-  }
-  return { ok: true, value: count };
+  const views = taskIds.flatMap((taskId) => client.task(taskId).get() ?? []);
+  const clean = queueOf(views).filter((submission) => submission.clean);
+  // Queued all at once, so that no pull is written between one approval and the next.
+  const results = await Promise.all(clean.map(({ id }) => client.work.changeStatus(id, 'approve')));
+  return results.find((result) => !result.ok) ?? { ok: true, value: clean.length };
 }

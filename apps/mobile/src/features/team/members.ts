@@ -28,7 +28,7 @@ export function membersOf(files: readonly TaskFile[], today: Today): Member[] {
     member.total += 1;
     if (isFrozen(file)) member.done += 1;
   }
-  const names = new Intl.Collator();
+  const names = new Intl.Collator(undefined, { numeric: true });
   return [...members.values()].sort((a, b) => names.compare(a.name, b.name));
 }
 
