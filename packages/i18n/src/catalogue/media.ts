@@ -61,7 +61,7 @@ export const media = {
   'upload.waiting_for_wifi': {
     en: 'Waiting for Wi-Fi',
     ar: 'بانتظار واي فاي',
-    bn: 'ওয়াই-ফাইয়ের অপেক്ষায়',
+    bn: 'ওয়াই-ফাইয়ের অপেক্ষায়',
     ml: 'വൈഫൈ വേണം',
   },
   'upload.uploading': { en: 'Uploading', ar: 'جارٍ الرفع', bn: 'আপলোড হচ্ছে', ml: 'പോകുന്നു' },
