@@ -15,14 +15,22 @@ function unsentOn({ client }: FieldPhone) {
 
 const isActive = (phone: FieldPhone) => phone.client.session.get().state === 'active';
 
+const liftBlocks = ({ gateway }: Scene) =>
+  gateway.query(`update devices set unbound_at = bound_at where status = 'blocked'`);
+
+async function signIn(scene: Scene, { client }: FieldPhone, user: string) {
+  // A block that the network held back can still arrive after the faults have stopped.
+  await liftBlocks(scene);
+  const result = await scene.timeline.until(client.signIn(user, password));
+  if (!result.ok) throw new Error(`${user} could not sign in: ${result.reason}`);
+}
+
 /** Lets each phone drain as one of its users, who does nothing but sign in whenever the app asks. */
 async function drainAs(scene: Scene, users: Map<FieldPhone, string>) {
   const { timeline, phones } = scene;
   do {
     for (const [phone, user] of users) {
-      if (isActive(phone) && userOf(phone) === user) continue;
-      const result = await timeline.until(phone.client.signIn(user, password));
-      if (!result.ok) throw new Error(`${user} could not sign in: ${result.reason}`);
+      if (!isActive(phone) || userOf(phone) !== user) await signIn(scene, phone, user);
     }
     await timeline.pass(patienceMs, () => !phones.every(isActive) || !phones.some(unsentOn));
     // A phone in a pocket hears of a restore only when the system next wakes it.
@@ -30,10 +38,11 @@ async function drainAs(scene: Scene, users: Map<FieldPhone, string>) {
   } while (!phones.every(isActive));
 }
 
-async function compareScreens({ gateway, timeline, office, ledger }: Scene, phone: FieldPhone) {
+async function compareScreens(scene: Scene, phone: FieldPhone) {
+  const { gateway, timeline, office, ledger } = scene;
   const { client } = phone;
   const user = userOf(phone)!;
-  if (!(await timeline.until(client.syncNow())).ok) await timeline.until(client.signIn(user, password));
+  if (!(await timeline.until(client.syncNow())).ok) await signIn(scene, phone, user);
   const shown = client.tasks.get().map(({ file }) => file.id);
   for (const id of new Set([...office.taskIdsOf(user), ...shown])) {
     const stored = await gateway.erp.task(id);
@@ -72,10 +81,10 @@ async function drainAll(scene: Scene) {
 
 /** Stops the faults, lifts the blocks, and checks promise 2. */
 export async function calmDown(scene: Scene) {
-  const { gateway, timeline, ledger, trace } = scene;
+  const { timeline, ledger, trace } = scene;
   trace('faults stop');
   scene.calm = true;
-  await gateway.query(`update devices set unbound_at = bound_at where status = 'blocked'`);
+  await liftBlocks(scene);
   await timeline.pass(minuteMs, () => scene.phones.every((phone) => !phone.isAlive() || !phone.busy));
   for (const phone of scene.phones) if (!phone.isAlive()) await timeline.until(phone.restart());
 
