@@ -4,7 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 import { brakeLining } from '../demo/checklists/items';
 import { people, sites, type Person } from '../demo/company';
 import { phoneIn, type Phone } from './phone';
-import { saveFirstPage, saveScreenshot } from './pictures';
+import { savePages, saveScreenshot } from './pictures';
 
 /** Long enough for toasts to go and photos to come. */
 const settleMs = 5000;
@@ -79,10 +79,7 @@ export async function tour(page: Page): Promise<void> {
   await supervisor.tap(sites.hittin.name);
   await supervisor.tap(t('review.approveAndNext'));
   const pdf = page.getByRole('listitem').filter({ hasText: sites.hittin.name }).getByRole('link');
-  await saveFirstPage(
-    'report',
-    await (await page.request.get(String(await pdf.getAttribute('href')))).body(),
-  );
+  await savePages('report', await (await page.request.get(String(await pdf.getAttribute('href')))).body());
 
   await technician.tap(t('common.back'));
   await page.getByRole('button', { name: 'Push an emergency' }).click();
@@ -97,6 +94,7 @@ export async function tour(page: Page): Promise<void> {
   await scrollTo(unni.app.getByText(labelIn(brakeLining.label, unni.language)));
   await shoot('phone-malayalam', unni.bezel);
 
+  await supervisor.tap(t('common.back'));
   await page.getByRole('button', { name: 'At a desk' }).click();
   await page.setViewportSize({ width: 1500, height: 920 });
   await supervisor.tap(sites.murabba.name);
