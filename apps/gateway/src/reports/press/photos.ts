@@ -6,7 +6,8 @@ import type { Photos } from './typesetter';
 const edgePx = 760;
 /** Keeps a report of 20 photos under 3 MB, however much detail or noise they hold. */
 const aimBytes = 105_000;
-const atOnce = 4;
+/** Leaves cores free for the API. */
+const atOnce = 2;
 
 async function forPrint(path: string): Promise<Buffer> {
   const jpeg = await shrinkPhoto(path, edgePx);
