@@ -224,3 +224,26 @@ test('Navigate and Call hand over to other apps, and a task that leaves the phon
   await expect(phone.text('visit.readOnly')).toBeVisible();
   await expect(phone.row('step.check_in')).toBeHidden();
 });
+
+test('a work note typed in the preview is saved before the report freezes', async ({
+  gateway,
+  team,
+  openVisit,
+}) => {
+  const task = await team.addTask();
+  const { entries } = await submitVisit(gateway, await gateway.signIn(team.technician.employeeCode), task);
+  await (await gateway.signIn(team.supervisor.employeeCode)).save(entries.sendBack());
+  await gateway.erp.post(`/erp/employees/${team.technician.id}/unbind`);
+  const { phone, erpHas } = await openVisit(task);
+
+  await phone.tap('step.report');
+  await expect(phone.button('preview.submit')).toBeEnabled();
+  await phone.field('preview.workNote').fill('Replaced the door roller');
+  // As on a phone, where a tap on a button leaves the field in focus.
+  await phone.button('preview.submit').dispatchEvent('click');
+  await erpHas({
+    status: 'awaiting_approval',
+    visits: [{}],
+    workNotes: [{ text: 'Replaced the door roller', late: false }],
+  });
+});

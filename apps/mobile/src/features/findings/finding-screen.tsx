@@ -22,7 +22,7 @@ interface Values {
   partNeeded: string;
 }
 
-function Fields({ control }: { control: Control<Values> }): ReactNode {
+function Fields({ control, children }: { control: Control<Values>; children: ReactNode }): ReactNode {
   const { t } = useLanguage();
   const severity = useWatch({ control, name: 'severity' });
   return (
@@ -50,6 +50,7 @@ function Fields({ control }: { control: Control<Values> }): ReactNode {
         }))}
       />
       {severity === 'unsafe' && <Banner tone="danger" title={t('findings.unsafeAlerts')} />}
+      {children}
       <RequiredChoice
         control={control}
         name="component"
@@ -125,17 +126,27 @@ export function FindingScreen({ route }: ScreenProps<'Finding'>): ReactNode {
     }
   }
 
+  const serviceSwitch = (
+    <Rows>
+      <Switch icon={Ban} label={t('elevator.leftOut')} value={outOfService} onChange={setOutOfService} />
+    </Rows>
+  );
+
   return (
     <Screen
       title={t('findings.raise')}
       scrollRef={scroll}
       footer={<Button kind="main" label={t('common.save')} busy={busy} onPress={save} />}
     >
-      {savedId ? <Banner tone="caution" title={t('findings.partlySaved')} /> : <Fields control={control} />}
+      {savedId ? (
+        <>
+          <Banner tone="caution" title={t('findings.partlySaved')} />
+          {serviceSwitch}
+        </>
+      ) : (
+        <Fields control={control}>{serviceSwitch}</Fields>
+      )}
       <FindingPhotos photos={photos} onChange={setPhotos} />
-      <Rows>
-        <Switch icon={Ban} label={t('elevator.leftOut')} value={outOfService} onChange={setOutOfService} />
-      </Rows>
     </Screen>
   );
 }

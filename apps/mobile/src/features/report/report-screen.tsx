@@ -6,6 +6,8 @@ import { Button, Screen } from '../../design';
 import { describeFailure, useAccount, useClient, useCommand, useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { WorkNote } from '../task-detail/work-note';
+import type { Autosave } from '../visit/autosave';
+import { useSettled } from '../visit/settled';
 import { useEditable, useTask, useTaskValue } from '../visit/task-scope';
 import { MissingList } from './missing-list';
 import { ReportPdfButton } from './report-pdf-button';
@@ -18,7 +20,8 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactNode {
   const { file, sync } = useTask();
   const editable = useEditable();
   const { run, busy } = useCommand();
-  const flushNote = useRef<() => Promise<void>>(null);
+  const settled = useSettled();
+  const flushNote = useRef<Autosave['flush']>(null);
   const refusal = editable ? checkReady(file, 'submit') : null;
   const report = useTaskValue((view) => {
     // Until it is submitted, the technician's own note is shown as a field instead.
@@ -27,7 +30,8 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactNode {
   });
 
   async function submit(): Promise<Result> {
-    await flushNote.current?.();
+    // A frozen report could no longer take the note.
+    if ((await flushNote.current?.()) === 'failed') return { ok: false, reason: 'not_saved' };
     // Someone who did all the work without tapping "Start work" has plainly started it.
     const started = file.status === 'assigned' ? await work.changeStatus(file.id, 'start') : null;
     const result = started?.ok === false ? started : await work.changeStatus(file.id, 'submit');
@@ -47,7 +51,7 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactNode {
             kind="main"
             icon={Send}
             label={t('preview.submit')}
-            busy={busy}
+            busy={busy || (!settled && !refusal)}
             disabledReason={refusal && describeFailure(t, refusal.reason).title}
             onPress={() => run(submit)}
           />

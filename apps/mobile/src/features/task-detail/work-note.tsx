@@ -2,12 +2,12 @@ import { limits, onTime } from '@emt/domain';
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { Plate, Section, Text } from '../../design';
 import { useClient, useLanguage } from '../../hooks';
-import { AutosavedField, useAutosave } from '../visit/autosave';
+import { AutosavedField, useAutosave, type Autosave } from '../visit/autosave';
 import { useEditable, useTaskId, useTaskValue } from '../visit/task-scope';
 
 interface WorkNoteProps {
   /** Is given the function that saves at once whatever was typed since the last pause. */
-  flushRef?: Ref<() => Promise<void>>;
+  flushRef?: Ref<Autosave['flush']>;
 }
 
 export function WorkNote({ flushRef }: WorkNoteProps): ReactNode {

@@ -32,9 +32,9 @@ interface Field {
   save: (text: string) => Promise<Result<unknown>>;
 }
 
-interface Autosave extends Draft {
+export interface Autosave extends Draft {
   change: (text: string) => void;
-  flush: () => Promise<void>;
+  flush: () => Promise<Draft['state']>;
 }
 
 /** Saves typed text at a pause, and at once when the field, the screen or the app is left. */
@@ -51,16 +51,21 @@ export function useAutosave({ path, stored, agrees, save }: Field): Autosave {
     setDraft(next);
   }
 
-  async function flush(): Promise<void> {
+  async function flush(): Promise<Draft['state']> {
     const latest = drafts.get(id);
-    if (latest?.state !== 'waiting') return;
+    if (latest?.state !== 'waiting') return latest?.state ?? 'saved';
     const saving: Draft = { text: latest.text, state: 'saving' };
     drafts.set(id, saving);
     const result = await save(saving.text);
     if (!result.ok) showFailure(result);
-    if (drafts.get(id) === saving) keep({ text: saving.text, state: result.ok ? 'saved' : 'failed' });
+    const state = result.ok ? 'saved' : 'failed';
+    if (drafts.get(id) === saving) keep({ text: saving.text, state });
+    return state;
   }
   const flushNow = useEffectEvent(() => void flush());
+
+  // The work note is on two screens, and may have been typed into on the other.
+  useEffect(() => navigation.addListener('focus', () => setDraft(drafts.get(id))), [navigation, drafts, id]);
 
   useEffect(() => {
     if (draft?.state !== 'waiting') return;
