@@ -1,32 +1,26 @@
 import type { Result, TaskView } from '@emt/client';
 import { checkMover, checkReady, filesNotReceived, type StatusDetails } from '@emt/domain';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button, Inline, showToast, useConfirm } from '../../design';
 import { describeFailure, useClient, useCommand, useLanguage, useLive } from '../../hooks';
 import { awaitsDecision, nextAfter, queueOf } from '../approvals/queue';
+import { useSettled } from '../visit/settled';
 import { ReturnButton } from './return-button';
 
 /** Takes the task to open after a decision, or undefined when none is left. */
 export type OnNext = (taskId: string | undefined) => void;
-
-/** The next task's button appears under the same finger, and a double tap must not approve it unread. */
-const doubleTapMs = 500;
 
 export function Decision({ view: { file, actor }, onNext }: { view: TaskView; onNext?: OnNext }): ReactNode {
   const client = useClient();
   const { t } = useLanguage();
   const confirm = useConfirm();
   const { run, busy } = useCommand();
-  const [settled, setSettled] = useState(false);
+  // The next task's button appears under the same finger, and a double tap must not approve it unread.
+  const settled = useSettled();
   const othersWait = useLive(client.tasks).some((view) => view.file.id !== file.id && awaitsDecision(view));
   const refusal =
     checkMover(file, 'approve', actor) ?? checkReady(file, 'approve', { withoutMissingFiles: true });
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), doubleTapMs);
-    return () => clearTimeout(timer);
-  }, []);
 
   async function decide(action: 'approve' | 'return', details: StatusDetails): Promise<Result> {
     const nextId = nextAfter(queueOf(client.tasks.get()), file.id);
