@@ -67,3 +67,12 @@ test("a report leaves each elevator's readings to the next mechanic", () => {
     { elevatorId: 'A', technicianName: 'TARIQ', readings: [{ itemKey: 'lining', unit: 'mm', value: 7.5 }] },
   ]);
 });
+
+test('a finding on an elevator that is not in the task is reported all the same', () => {
+  const task = newTask();
+  task.as(tariq).send('finding', { elevatorId: 'B', component: 'brake', severity: 'unsafe' });
+  expect(buildReport(task.file, company).elevators).toMatchObject([
+    { id: 'A', findings: [] },
+    { id: 'B', findings: [{ severity: 'unsafe' }] },
+  ]);
+});

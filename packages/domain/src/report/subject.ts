@@ -1,5 +1,13 @@
+import type { Elevator } from '../model/records';
 import { nameOf, taskElevators, type ReportSubject, type TaskFileData } from '../model/task-file';
 import { reportedAtOf } from '../rules/emergency';
+
+/** The task's elevators, and any other at the site that was found faulty or mended: danger is never left out. */
+function reportedElevators(file: TaskFileData): Elevator[] {
+  const noted = [...file.findings, ...file.serviceStates, ...file.repairs.map((repair) => repair.finding)];
+  const elevatorIds = [...new Set([...file.elevatorIds, ...noted.map((record) => record.elevatorId)])];
+  return taskElevators({ ...file, elevatorIds });
+}
 
 /** Who and what a report is about: as submitted if it is frozen, otherwise as the ERP has it now. */
 export function subjectOf(file: TaskFileData): ReportSubject {
@@ -7,7 +15,7 @@ export function subjectOf(file: TaskFileData): ReportSubject {
   return (
     file.frozen ?? {
       client: { name, address, contractNo },
-      elevators: taskElevators(file).map(({ id, label, model }) => ({ id, label, model })),
+      elevators: reportedElevators(file).map(({ id, label, model }) => ({ id, label, model })),
       visitType: file.visitType,
       scheduledAt: file.scheduledAt,
       reportedAt: reportedAtOf(file),
