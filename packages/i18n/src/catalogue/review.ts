@@ -3,7 +3,6 @@ import type { Messages } from '../message';
 /** The evidence that a supervisor sees beside a report. */
 export const review = {
   'review.title': { en: 'Review', ar: 'المراجعة', bn: 'পর্যালোচনা', ml: 'അവലോകനം' },
-  'review.pdf': { en: 'Report as PDF', ar: 'التقرير بصيغة PDF', bn: 'রিপোর্টের PDF', ml: 'റിപ്പോർട്ടിന്റെ PDF' },
   'review.onSite': {
     en: { one: '{{count}} minute on site', other: '{{count}} minutes on site' },
     ar: {

@@ -39,7 +39,7 @@ function Stop({ visit, end }: { visit: Visit; end: 'arrive' | 'depart' }): React
       {distanceM !== null && (
         <Text variant="caption">
           {t('presence.distance', { metres: Math.round(distanceM) })}
-          {accuracyM !== null && ` · ${t('presence.accuracy', { metres: Math.round(accuracyM) })}`}
+          {accuracyM !== null && ` (${t('presence.accuracy', { metres: Math.round(accuracyM) })})`}
         </Text>
       )}
       {at !== null && (

@@ -20,7 +20,7 @@ export function Standing({ view: { file, sync } }: { view: TaskView }): ReactNod
   return (
     <>
       <Rows>
-        <Row title={technicianName} detail={`${format.dateTime(scheduledAt)} · ${format.code(file.id)}`}>
+        <Row title={technicianName} detail={`${format.dateTime(scheduledAt)}\n${format.code(file.id)}`}>
           {onSiteMs > 0 && (
             <Text variant="caption" color="quiet">
               {t('review.onSite', { count: Math.max(1, Math.round(onSiteMs / 60_000)) })}

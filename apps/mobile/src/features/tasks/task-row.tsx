@@ -36,7 +36,7 @@ export const TaskRow = memo(function TaskRow({
       style={[styles.row, selected && { backgroundColor: colors.wash.brand }]}
     >
       <Inline style={styles.line}>
-        <Text strong numberOfLines={2} style={styles.words}>
+        <Text strong style={styles.words}>
           {file.client.name}
         </Text>
         <Indicator value={format.time(atMs)} />
