@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { dayMs, minuteMs } from '../support/clock';
 import { backUp } from './backup';
-import { entriesIn, offline } from './links';
+import { entriesIn, losingReplies, offline, once, where, type Sent } from './links';
 import { must, onSite, photoOf, useWorld } from './world';
 
 const setUp = useWorld();
@@ -108,7 +108,7 @@ test('a copy that the restored gateway never takes back is listed as refused whe
   expect(phone.disk.mediaPaths()).toHaveLength(1);
 });
 
-test('a cleared answer that comes back late does not clear the answer given after it', async () => {
+test('a cleared answer that comes back late does not clear the answer given after it, even if a reply is lost', async () => {
   const { gateway, erp, team, task, lift, phone, phoneOf, pass } = await setUp();
   await phone.visit(task);
   await phone.sync();
@@ -120,12 +120,31 @@ test('a cleared answer that comes back late does not clear the answer given afte
   await phone.sync();
 
   await restore();
+  const carriesTheAnswer = (sent: Sent) =>
+    entriesIn(sent).some(({ payload }) => 'value' in payload && payload.value === 6);
+  phone.link = where(carriesTheAnswer, once(losingReplies));
   for (const each of [phone, desk]) await each.sync();
   await pass(minuteMs);
   expect((await erp.task(task.id)).answers).toContainEqual(
     expect.objectContaining({ value: 6, late: false }),
   );
   expect(phone.unsent()).toBe(0);
+});
+
+test('a cleared answer that one restore could not take back does not return with the next', async () => {
+  const { gateway, erp, team, task, lift, phone } = await setUp();
+  const first = await backUp(gateway);
+  for (const value of [2.4, null]) await must(phone.client.work.answer(task.id, lift, 'lining', value));
+  await phone.sync();
+  await first();
+  await erp.save('tasks', { ...task, elevatorIds: [team.liftB.id] });
+  await phone.sync();
+
+  await erp.save('tasks', task);
+  const second = await backUp(gateway);
+  await second();
+  await phone.sync();
+  expect((await erp.task(task.id)).answers).toEqual([]);
 });
 
 test('files that the backup holds are not sent again', async () => {

@@ -27,13 +27,13 @@ function recordsLeftBy({ files }: Outcome, { taskId, by, leaves }: Deed) {
 }
 
 /** A restore takes for good what no phone has a copy of. A copy that a later entry replaced need not go back. */
-function mayBeLost({ ledger }: Scene, { accepted, verdictsOn }: Outcome, { mark }: Deed) {
-  const before = ledger.saidBeforeRestore.get(mark)?.entry;
-  const replaces = ({ entry }: Verdict) =>
-    entry.entityId === before?.entityId && entry.payload.taskId === before.payload.taskId;
-  const marks = [...ledger.deeds.keys()];
-  const later = accepted.filter((other) => marks.indexOf(other.mark) > marks.indexOf(mark));
-  return before !== undefined && (ledger.copyMayBeGone.has(mark) || later.flatMap(verdictsOn).some(replaces));
+function mayBeLost({ ledger }: Scene, deed: Deed) {
+  const deeds = [...ledger.deeds.values()];
+  const replaced = deeds
+    .slice(deeds.indexOf(deed) + 1)
+    .filter(({ by, told }) => by === deed.by && told !== 'not_saved')
+    .some(({ slot, removes }) => removes === deed.mark || (slot !== undefined && slot === deed.slot));
+  return ledger.saidBeforeRestore.has(deed.mark) && (ledger.copyMayBeGone.has(deed.mark) || replaced);
 }
 
 function* eachSavedTapArrivesOnce(scene: Scene, outcome: Outcome) {
@@ -45,7 +45,7 @@ function* eachSavedTapArrivesOnce(scene: Scene, outcome: Outcome) {
       yield `${describe(deed)} was "not saved", yet arrived`;
     if (deed.told !== 'saved' || outcome.accepted.includes(deed) || ledger.listedAsRefused.has(deed.mark))
       continue;
-    if (!mayBeLost(scene, outcome, deed))
+    if (!mayBeLost(scene, deed))
       yield `${describe(deed)} was "saved", and is neither accepted nor listed as refused`;
   }
 }

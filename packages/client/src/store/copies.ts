@@ -18,6 +18,11 @@ export function keepFile(
   writes.put('keptFiles', id, { id, taskId, kind, sizeBytes, keptAtMs: nowMs });
 }
 
+export function forgetEntry(writes: WorkWrites, entryId: string): void {
+  writes.remove('resends', entryId);
+  writes.run({ sql: `DELETE FROM copies WHERE json_extract(json, '$.entry.id') = ?`, params: [entryId] });
+}
+
 export function forgetCopies(writes: WorkWrites): void {
   writes.run({ sql: 'DELETE FROM copies', params: [] });
   writes.clear('keptFiles');

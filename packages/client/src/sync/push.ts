@@ -3,7 +3,7 @@ import type { Result } from '../api';
 import { compressed, jsonBody, readJson, type Send } from '../gateway/request';
 import type { Clock } from '../ports';
 import { done, fail, failureOf } from '../result';
-import { enterEpoch, keepEntries } from '../store/copies';
+import { enterEpoch, forgetEntry, keepEntries } from '../store/copies';
 import { progressOf, taskIdOf, type Queued, type WorkStore } from '../store/tables';
 import { createRetries } from './backoff';
 import { createPortion } from './portion';
@@ -19,8 +19,19 @@ export interface Pusher {
 /** After a restore, what an entry depends on may still be on another phone. */
 const mayPassLater = ({ status }: Refusal): boolean => status === 404 || status === 409;
 
-const sameRecord = (a: Queued, b: Queued): boolean =>
-  a.entry.entityId === b.entry.entityId && a.entry.entity === b.entry.entity && taskIdOf(a) === taskIdOf(b);
+/** Whether `earlier` would undo `later` by arriving after it. Work notes are never refused one by one. */
+const replaces = (later: Queued, earlier: Queued): boolean =>
+  (later.entry.entity === 'answer' || later.entry.op === 'delete') &&
+  later.entry.entityId === earlier.entry.entityId &&
+  taskIdOf(later) === taskIdOf(earlier);
+
+/** Ends a batch before an entry that replaces a resent one in it, whose verdict has to be known first. */
+function upToReplacement(batch: Queued[]): Queued[] {
+  const end = batch.findIndex(
+    (later, index) => later.entry.resent && batch.slice(0, index).some((earlier) => replaces(later, earlier)),
+  );
+  return end < 0 ? batch : batch.slice(0, end);
+}
 
 export function createPusher(store: WorkStore, send: Send, clock: Clock, onDue: () => void): Pusher {
   const portion = createPortion(clock, 1, limits.entriesPerBatch);
@@ -38,24 +49,26 @@ export function createPusher(store: WorkStore, send: Send, clock: Clock, onDue: 
     return [resends, [...fresh]];
   }
 
+  /** Gives up for good the resent entries that are still waiting and that this batch replaces. */
+  async function dropOvertaken(batch: readonly Queued[]): Promise<void> {
+    const resends = store.all('resends');
+    const start = resends.findIndex((resend) => resend === batch[0]);
+    const overtaken = (start < 0 ? resends : resends.slice(0, start)).filter((earlier) =>
+      batch.some((later) => replaces(later, earlier)),
+    );
+    if (overtaken.length === 0) return;
+    await store.commit((writes) => overtaken.forEach(({ entry }) => forgetEntry(writes, entry.id)));
+  }
+
   function record(batch: readonly Queued[], results: readonly EntryResult[]): Promise<void> {
     return store.commit((writes) => {
-      const offered = new Set(batch);
       const accepted: Queued[] = [];
-      // An entry that comes through after a later one for the same record would undo that one.
-      const behind: Queued[] = [];
-      for (const resend of store.all('resends')) {
-        if (offered.has(resend)) break;
-        behind.push(resend);
-      }
-
       batch.forEach((queued, index) => {
         const { entry, clientName } = queued;
         const result = results[index];
         const resend = store.get('resends', entry.id);
         if (result?.ok === false && resend && mayPassLater(result)) {
           writes.put('resends', entry.id, { ...resend, failure: failureOf(result) });
-          behind.push(resend);
           // Until the ERP has pushed the task again, newer work on it could only be refused.
           (result.reason === 'not_found' ? setAside : early).postpone(taskIdOf(queued));
           return;
@@ -66,8 +79,6 @@ export function createPusher(store: WorkStore, send: Send, clock: Clock, onDue: 
           writes.remove('uploads', entry.id);
           return;
         }
-        const overtaken = behind.filter((other) => sameRecord(other, queued));
-        for (const other of overtaken) writes.remove('resends', other.entry.id);
         if (entry.resent) return;
         writes.put('acknowledged', entry.id, queued);
         accepted.push(queued);
@@ -78,6 +89,7 @@ export function createPusher(store: WorkStore, send: Send, clock: Clock, onDue: 
 
   /** Succeeds with whether the gateway turned out to have been restored, in which case it took nothing. */
   async function offer(batch: readonly Queued[], signal: AbortSignal): Promise<Result<boolean>> {
+    await dropOvertaken(batch);
     const { epoch } = progressOf(store);
     const sentAt = new Date(clock.nowMs()).toISOString();
     const body = compressed(jsonBody({ sentAt, epoch, entries: batch.map(({ entry }) => entry) }));
@@ -103,7 +115,7 @@ export function createPusher(store: WorkStore, send: Send, clock: Clock, onDue: 
     for (let queue of dueEntries()) {
       for (;;) {
         queue = queue.filter(goes);
-        const batch = queue.slice(0, portion.size());
+        const batch = upToReplacement(queue.slice(0, portion.size()));
         if (!batch[0]) break;
         const result = await offer(batch, signal);
         if (result.ok && result.value) return push(signal);
