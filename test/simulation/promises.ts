@@ -59,8 +59,13 @@ function* eachAcceptedTapLeavesItsRecord({ ledger }: Scene, outcome: Outcome) {
     // Between two people the later to arrive wins, which the ledger cannot know.
     const contested = [...rivals, ...(ledger.restores > 0 ? removers : [])].some(({ by }) => by !== deed.by);
     const orphaned = deed.partOf && !files.get(deed.taskId)!.findings.some(({ at }) => at === deed.partOf);
+    // If a restore lost the return between two of them, the later stands beside the frozen report.
+    const frozenIn =
+      ledger.restores > 0 &&
+      !stands &&
+      rivals.flatMap((rival) => recordsLeftBy(outcome, rival)).some(({ late }) => late);
     const count = recordsLeftBy(outcome, deed).length;
-    if (contested || orphaned ? count > 1 : count !== Number(stands))
+    if (contested || orphaned || frozenIn ? count > 1 : count !== Number(stands))
       yield `${describe(deed)} left ${count} records instead of ${Number(stands)}`;
   }
 }
