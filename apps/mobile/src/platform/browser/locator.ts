@@ -10,7 +10,8 @@ const permissionState = async (): Promise<PermissionState> =>
 
 export const locator: Locator = {
   async requestPermission() {
-    if ((await permissionState()) === 'granted') return 'granted';
+    const state = await permissionState();
+    if (state !== 'prompt') return state === 'granted' ? 'granted' : 'blocked';
     // Only asking for a position brings up the prompt. The timeout starts once the person has answered.
     const answer = await locate({ timeout: 1 });
     if ('coords' in answer || answer.code !== answer.PERMISSION_DENIED) return 'granted';
