@@ -50,12 +50,19 @@ function* eachSavedTapArrivesOnce(scene: Scene, outcome: Outcome) {
   }
 }
 
+/** A restored task shows as it was until its work is back, so someone may check out again. The first one stands. */
+const repeatsCheckOut = (accepted: Deed[], deed: Deed) =>
+  accepted
+    .slice(0, accepted.indexOf(deed))
+    .some(({ leaves }) => leaves?.fields.departAt && leaves.fields.arriveAt === deed.leaves?.fields.arriveAt);
+
 function* eachAcceptedTapLeavesItsRecord({ ledger }: Scene, outcome: Outcome) {
   const { accepted, files } = outcome;
   for (const deed of accepted.filter(({ leaves }) => leaves)) {
     const rivals = accepted.filter((other) => other.slot && other.slot === deed.slot);
     const removers = accepted.filter((other) => other.removes === deed.mark);
-    const stands = removers.length === 0 && (rivals.at(-1) ?? deed) === deed;
+    const stands =
+      !repeatsCheckOut(accepted, deed) && removers.length === 0 && (rivals.at(-1) ?? deed) === deed;
     // Between two people the later to arrive wins, which the ledger cannot know.
     const contested = [...rivals, ...(ledger.restores > 0 ? removers : [])].some(({ by }) => by !== deed.by);
     const orphaned = deed.partOf && !files.get(deed.taskId)!.findings.some(({ at }) => at === deed.partOf);
