@@ -38,10 +38,9 @@ async function drainAs(scene: Scene, users: Map<FieldPhone, string>) {
   } while (!phones.every(isActive));
 }
 
-async function compareScreens(scene: Scene, phone: FieldPhone) {
+async function compareScreens(scene: Scene, phone: FieldPhone, user: string) {
   const { gateway, timeline, office, ledger } = scene;
   const { client } = phone;
-  const user = userOf(phone)!;
   if (!(await timeline.until(client.syncNow())).ok) await signIn(scene, phone, user);
   const shown = client.tasks.get().map(({ file }) => file.id);
   for (const id of new Set([...office.taskIdsOf(user), ...shown])) {
@@ -66,12 +65,13 @@ async function drainAll(scene: Scene) {
   );
   const stuck = new Set<string>();
   for (const turn of [0, -1]) {
-    await drainAs(scene, new Map(turns.map(([phone, users]) => [phone, users.at(turn)!])));
-    for (const phone of scene.phones) stuck[unsentOn(phone) > 0 ? 'add' : 'delete'](userOf(phone)!);
+    const users = new Map(turns.map(([phone, inOrder]) => [phone, inOrder.at(turn)!]));
+    await drainAs(scene, users);
+    for (const [phone, user] of users) stuck[unsentOn(phone) > 0 ? 'add' : 'delete'](user);
     // Comparing syncs by hand, which would hide a queue that does not drain by itself.
     if (stuck.size > 0 && scene.ledger.restores === 0) break;
-    for (const phone of scene.phones) {
-      await compareScreens(scene, phone);
+    for (const [phone, user] of users) {
+      await compareScreens(scene, phone, user);
       watchScreen(scene, phone);
       readRefusals(scene, phone);
     }
