@@ -82,6 +82,8 @@ export function newTask(overrides: Partial<TaskFile> = {}) {
       elevators: [elevator('A'), elevator('B')],
       people: [tariq, unni, salma].map(({ id }) => ({ id, name: id.toUpperCase() })),
       history: [],
+      outOfServiceIds: [],
+      callOut: null,
       frozen: null,
       fingerprint: null,
       ...Object.fromEntries(collections.map((name) => [name, []])),

@@ -2,6 +2,7 @@ import type { ClientSite } from '@emt/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/connection';
 import type { Settings } from '../settings';
+import { teamOf } from '../tasks/scope';
 import type { Addressee } from './delivery';
 
 export const management = (settings: Settings): Addressee[] =>
@@ -35,14 +36,12 @@ async function staff(
 export const assignees = (db: Db, ids: string[]): Promise<Addressee[]> =>
   staff(db, 'assignee', sql`id = any(${ids})`);
 
-/** Those whose team someone is in: their own supervisor, or every active supervisor if they have none. */
+/** Those whose team someone is in. */
 export const supervisorsOf = (db: Db, employeeId: string): Promise<Addressee[]> =>
   staff(
     db,
     'supervisor',
-    sql`role = 'supervisor' and id <> ${employeeId} and id = coalesce((
-      select boss.id from employees member join employees boss on boss.id = member.supervisor_id
-      where member.id = ${employeeId} and boss.active and boss.role = 'supervisor'), id)`,
+    sql`role = 'supervisor' and exists (select from ${teamOf(sql`employees.id`)} team where team.id = ${employeeId})`,
   );
 
 /**

@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/connection';
+import { rowsOf } from '../db/statements';
 import { changeDeliveries } from './alert-state';
 import type { Failure, QueuedDelivery } from './delivery';
 import { canNeverGo } from './meta-errors';
+import { waking } from './queue';
 
 const retryDelaysMs = [5000, 30_000, 5 * 60_000];
 const giveUpAfterMs = 24 * 60 * 60 * 1000;
@@ -31,6 +33,28 @@ export function recordFailure(db: Db, delivery: QueuedDelivery, failure: Failure
     update deliveries set ${next}, tries = ${delivery.tries + 1}, updated_at = ${now}
     where id = ${delivery.id} and resends = ${delivery.resends} and ${isPending}`;
   return changeDeliveries(db, [delivery.taskId], change, now);
+}
+
+export type Sending = Pick<QueuedDelivery, 'id' | 'taskId' | 'tries' | 'resends'>;
+
+/**
+ * Queues again the messages that Meta took and then failed to deliver, if they have tries left. Each becomes a new
+ * sending, which a repeat of the old one's status no longer names.
+ */
+export async function retryFailed(db: Db, sendings: readonly Sending[], now: Date): Promise<void> {
+  const retries = sendings.flatMap(({ id, taskId, tries, resends }) => {
+    const delayMs = retryDelaysMs[tries];
+    return delayMs === undefined ? [] : { id, taskId, resends, dueAt: new Date(now.getTime() + delayMs) };
+  });
+  if (retries.length === 0) return;
+  const change = waking(sql`
+    update deliveries set state = 'pending', failure = null, message_id = null, tries = tries + 1,
+      resends = next.resends + 1, due_at = next.due_at, updated_at = ${now}
+    from (select id, resends, due_at from ${rowsOf('deliveries', retries)}) next
+    where deliveries.id = any(${retries.map(({ id }) => id)}) and deliveries.id = next.id
+      and deliveries.resends = next.resends and failure ->> 'cause' = 'meta_down'`);
+  const taskIds = retries.map(({ taskId }) => taskId);
+  await changeDeliveries(db, taskIds, change, now);
 }
 
 /** Gives up some of the deliveries that have waited a whole day. Says whether there were any. */

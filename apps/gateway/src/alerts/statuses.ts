@@ -1,4 +1,4 @@
-import { uuid } from '@emt/domain';
+import { knownOnly, uuid } from '@emt/domain';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../db/connection';
@@ -6,6 +6,7 @@ import { rowsOf } from '../db/statements';
 import { changeDeliveries } from './alert-state';
 import { callbackDataOf } from './message';
 import { failureOf } from './meta-errors';
+import { retryFailed, type Sending } from './outcomes';
 
 const statusSchema = z.object({
   id: z.string().regex(/^[!-~]{1,512}$/),
@@ -15,29 +16,23 @@ const statusSchema = z.object({
 });
 type Status = z.infer<typeof statusSchema>;
 
-/** Meta posts replies and account news to the same address, and repeats for days whatever is refused. */
-const known = <Item>(item: z.ZodType<Item>): z.ZodType<Item[]> =>
-  z
-    .array(item.nullable().catch(null))
-    .catch([])
-    .transform((items) => items.filter((each) => each !== null));
-
-const changeSchema = z.object({ value: z.object({ statuses: known(statusSchema) }) });
-const notificationSchema = z.object({ entry: known(z.object({ changes: known(changeSchema) })) });
+// Meta posts replies and account news to the same address, and repeats for days whatever is refused.
+const changeSchema = z.object({ value: z.object({ statuses: knownOnly(statusSchema) }) });
+const notificationSchema = z.object({ entry: knownOnly(z.object({ changes: knownOnly(changeSchema) })) });
 
 export const statusesIn = (notification: unknown): Status[] =>
   (notificationSchema.safeParse(notification).data?.entry ?? [])
     .flatMap(({ changes }) => changes)
     .flatMap(({ value }) => value.statuses);
 
-/** Records what became of messages, within a transaction. The result is the same in any order and with any repeats. */
+/** Records what became of messages, within a transaction. Statuses may repeat, and come in any order. */
 export async function recordStatuses(db: Db, statuses: readonly Status[], now: Date): Promise<void> {
   // The callback data finds a message whose id was never recorded, and so saves it from being sent twice.
   const ids = statuses.flatMap(
     (each) => uuid.safeParse(each.biz_opaque_callback_data.split('/')[0]).data ?? [],
   );
-  const { rows } = await sql<{ id: string; taskId: string; messageId: string | null; resends: number }>`
-    select id, task_id, message_id, resends from deliveries
+  const { rows } = await sql<Sending & { messageId: string | null }>`
+    select id, task_id, message_id, tries, resends from deliveries
     where message_id = any(${statuses.map(({ id }) => id)}) or id = any(${ids})`.execute(db);
   const byMessageId = new Map(rows.map((row) => [row.messageId, row]));
   const byCallbackData = new Map(rows.map((row) => [callbackDataOf(row), row]));
@@ -56,4 +51,6 @@ export async function recordStatuses(db: Db, statuses: readonly Status[], now: D
       and deliveries.resends = next.resends and deliveries.state < next.state`;
   const taskIds = reported.map(({ taskId }) => taskId);
   await changeDeliveries(db, taskIds, change, now);
+  const passing = reported.filter(({ failure }) => failure?.cause === 'meta_down');
+  await retryFailed(db, passing, now);
 }

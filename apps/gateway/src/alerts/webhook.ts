@@ -1,8 +1,9 @@
-import { createHmac, hash, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { refuse } from '@emt/domain';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { ok, okReply, type App } from '../http/app';
+import { matchesSecret } from '../http/secrets';
 import { recordStatuses, statusesIn } from './statuses';
 
 const path = '/webhooks/whatsapp';
@@ -13,9 +14,6 @@ const handshakeSchema = z.object({
   'hub.verify_token': z.string().default(''),
   'hub.challenge': z.string().max(1000).default(''),
 });
-
-const matches = (given: string, secret: string): boolean =>
-  timingSafeEqual(hash('sha256', given, 'buffer'), hash('sha256', secret, 'buffer'));
 
 function parseJson(bytes: Buffer): unknown {
   try {
@@ -34,7 +32,8 @@ export function webhookRoutes(scope: App, { settings, clock }: Pick<Context, 'se
     path,
     { schema: { tags, summary: "Answer Meta's handshake", querystring: handshakeSchema } },
     ({ query }, reply) =>
-      query['hub.mode'] === 'subscribe' && matches(query['hub.verify_token'], settings.WHATSAPP_VERIFY_TOKEN)
+      query['hub.mode'] === 'subscribe' &&
+      matchesSecret(query['hub.verify_token'], settings.WHATSAPP_VERIFY_TOKEN)
         ? reply.type('text/plain; charset=utf-8').send(query['hub.challenge'])
         : reply.refuse(refuse('forbidden', 'The verify token is wrong.')),
   );
@@ -45,7 +44,7 @@ export function webhookRoutes(scope: App, { settings, clock }: Pick<Context, 'se
     async ({ body, headers, database }, reply) => {
       const bytes = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
       const signature = `sha256=${createHmac('sha256', settings.WHATSAPP_APP_SECRET).update(bytes).digest('hex')}`;
-      if (!matches(String(headers['x-hub-signature-256']), signature))
+      if (!matchesSecret(String(headers['x-hub-signature-256']), signature))
         return reply.refuse(refuse('invalid_credentials', 'The signature is wrong.'));
 
       const notification = parseJson(bytes);

@@ -16,6 +16,8 @@ export interface LogbookJob {
   client: Report['client'];
   elevator: Pick<Elevator, 'label' | 'model' | 'qrCode'>;
   printedAt: string;
+  /** When it was last left out of service, unless it has been put back since. */
+  stoppedAt: string | null;
   /** Newest first, as are the findings. */
   visits: PastVisit[];
   findings: Omit<ReportFinding, 'earlier'>[];

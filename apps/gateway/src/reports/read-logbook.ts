@@ -1,16 +1,18 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/connection';
+import { newerFindings } from '../tasks/file-query';
 import type { LogbookJob, Source } from './job';
 
 /** A finding is listed from the moment it syncs, as on the phones: a danger does not wait for an approval. */
 async function readFindings(db: Db, elevatorId: string): Promise<LogbookJob['findings']> {
   const fixedAt = sql<Date | null>`(
-    select min(at) from repairs where finding_id = findings.id and finding_task_id = findings.task_id)`;
+    select min(at) from repairs where finding_id = f.id and finding_task_id = f.task_id)`;
   const rows = await db
-    .selectFrom('findings')
+    .selectFrom('findings as f')
     .select(['id', 'severity', 'component', 'answer', 'note', 'partNeeded', 'at', fixedAt.as('fixedAt')])
     .where('elevatorId', '=', elevatorId)
+    .where(sql<boolean>`(${fixedAt} is not null or not exists (${sql.raw(newerFindings)}))`)
     .orderBy('seq', 'desc')
     .execute();
   return rows.map((row) => ({
@@ -18,6 +20,17 @@ async function readFindings(db: Db, elevatorId: string): Promise<LogbookJob['fin
     at: row.at.toISOString(),
     fixedAt: row.fixedAt?.toISOString() ?? null,
   }));
+}
+
+async function readStoppedAt(db: Db, elevatorId: string): Promise<string | null> {
+  const latest = await db
+    .selectFrom('serviceStates')
+    .select(['outOfService', 'at'])
+    .where('elevatorId', '=', elevatorId)
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return latest?.outOfService ? latest.at.toISOString() : null;
 }
 
 export async function readLogbook(
@@ -56,6 +69,7 @@ export async function readLogbook(
       client,
       elevator: { label, model, qrCode },
       printedAt: new Date(clock.nowMs()).toISOString(),
+      stoppedAt: await readStoppedAt(db, elevatorId),
       visits: visits.map((visit) => visit.content),
       findings: await readFindings(db, elevatorId),
       items: checklists.flatMap((checklist) => checklist.items),

@@ -14,7 +14,7 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../db/connection';
 import { onlyRow } from '../db/statements';
-import { taskFileJson, taskFileJsonWithoutHistory } from '../tasks/file-query';
+import { taskFileJsonWithoutHistory, taskFileJsonWithoutPastVisits } from '../tasks/file-query';
 import { peopleOf } from '../tasks/scope';
 import type { Templates } from '../tasks/templates';
 
@@ -34,6 +34,9 @@ export function receive(raw: unknown): Received {
   const givenId = identified.safeParse(raw).data?.id ?? null;
   return { givenId, id: entry.ok ? entry.value.id : (uuid.safeParse(givenId).data ?? null), entry };
 }
+
+const restsOnOtherTasks = ({ entity, payload }: Entry): boolean =>
+  entity === 'repair' || (entity === 'statusChange' && payload.to === 'awaiting_approval');
 
 /** Everything in the database that bears on a batch. */
 export interface Standing {
@@ -62,8 +65,8 @@ export async function lockAndRead(
 
   const codes = entries.flatMap((entry) => (entry.entity === 'scan' ? codeOf(entry.payload.rawCode) : []));
   const mediaIds = entries.flatMap((entry) => (entry.entity === 'media' ? entry.entityId : []));
-  const fileJson = entries.some((entry) => entry.entity === 'repair')
-    ? taskFileJson
+  const fileJson = entries.some(restsOnOtherTasks)
+    ? taskFileJsonWithoutPastVisits
     : taskFileJsonWithoutHistory;
   const read = await onlyRow(
     db,

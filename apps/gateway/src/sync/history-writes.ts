@@ -10,7 +10,7 @@ export function pastVisitWrites(updates: readonly TaskUpdate[], company: Report[
   const moved = updates.filter(submittedOrReturned);
   const visits = moved
     .flatMap(({ file }) => (file.frozen ? pastVisitsOf(buildReport(file, company)) : []))
-    .map((content) => ({ elevatorId: content.elevatorId, taskId: content.taskId, content }));
+    .map((content) => ({ elevatorId: content.elevatorId, taskId: content.taskId, at: content.at, content }));
   const thawed = moved.flatMap(({ before }) => before.frozen?.elevators.map(({ id }) => id) ?? []);
   const withdrawal = (): Statement =>
     sql`delete from past_visits where elevator_id = any(${thawed}) and task_id = any(${moved.map(({ file }) => file.id)})`;
@@ -23,7 +23,9 @@ export function historyRenewals(updates: readonly TaskUpdate[]): Statement[] {
     .filter(
       (update) =>
         submittedOrReturned(update) ||
-        update.changes.some(({ collection }) => collection === 'findings' || collection === 'repairs'),
+        update.changes.some(({ collection }) =>
+          ['findings', 'repairs', 'serviceStates'].includes(collection),
+        ),
     )
     .map(({ file }) => file.clientId);
   if (clientIds.length === 0) return [];

@@ -38,7 +38,7 @@ const passing = (refusal: Refusal): Refusal =>
 export function judge(
   batch: Received[],
   standing: Standing,
-  facts: { clockSkewS: number; restored: boolean },
+  facts: { clockSkewS: number; arrivedMs?: number; restored: boolean },
 ): Judgement {
   const { tasks, codesInUse } = standing;
   const verdicts = new Map(standing.verdicts);
@@ -59,6 +59,7 @@ export function judge(
     }
     const { file, changes } = apply(update.file, entry, task.actor, {
       clockSkewS: facts.clockSkewS,
+      arrivedMs: facts.arrivedMs,
       codesInUse,
     });
     update.file = file;

@@ -6,6 +6,7 @@ import type { Queries } from '../db/database';
 import { insertRows, writeTogether, type Statement } from '../db/statements';
 import { eventWrites } from '../erp/events/writes';
 import { seal } from '../reports/seal';
+import { auditWrites } from './audit';
 import { lockAndRead, receive } from './batch';
 import { historyRenewals, pastVisitWrites } from './history-writes';
 import { judge, type Judgement } from './judge';
@@ -26,16 +27,12 @@ export function batchWrites(
   const seals = updates
     .filter(({ before, file }) => file.status === 'completed' && before.status !== 'completed')
     .map(({ file }) => seal(file, company, employee));
-  const receivedAt = now.toISOString();
   return [
     ...recordWrites(updates, now),
     ...pastVisitWrites(updates, company),
     ...insertRows('sealedReports', seals),
     ...eventWrites(updates, seals, now),
-    ...insertRows(
-      'outboxEntries',
-      audit.map((verdict) => ({ ...verdict, employeeId: employee.id, deviceId, receivedAt })),
-    ),
+    ...auditWrites(audit, { employeeId: employee.id, deviceId }, now),
   ];
 }
 
@@ -50,6 +47,7 @@ export async function push(
   const now = new Date(needs.clock.nowMs());
   const facts = {
     clockSkewS: Math.round((Date.parse(sentAt) - arrivedMs) / 1000),
+    arrivedMs,
     restored: caller.restoredAt !== null && now.getTime() - caller.restoredAt.getTime() < resendWindowMs,
   };
 
@@ -62,6 +60,7 @@ export async function push(
     return judgement;
   });
 
+  if (updates.some(({ before, file }) => before.statusChanges !== file.statusChanges)) needs.alerts.rouse();
   for (const { refusal } of audit) if (refusal) needs.metrics.refusedEntries.inc({ reason: refusal.reason });
   for (const { before, file } of updates) {
     for (const item of before.media.filter(({ id }) => !file.media.some((kept) => kept.id === id))) {

@@ -52,21 +52,39 @@ const people = list(`
   select id, name from employees
   where id = any(tasks.former_assignee_ids || tasks.assignee_id || array(select by from status_changes where task_id = tasks.id))`);
 
+/** The findings that supersede the one called `f`. */
+export const newerFindings = `
+  select from findings newer where newer.elevator_id = f.elevator_id and newer.item_hash = f.item_hash and newer.seq > f.seq`;
+
 const openFindings = list(`
   select ${fieldsOf('f', 'findings')} from findings f
   where f.elevator_id = unit.id and f.task_id <> tasks.id and not exists (
     select from repairs where finding_id = f.id and finding_task_id = f.task_id and task_id <> tasks.id)
+    and not exists (${newerFindings} and newer.task_id <> tasks.id)
   order by f.seq`);
 
 const history = list(`
   select unit.id as "elevatorId",
     array(
       select content from past_visits where elevator_id = unit.id and task_id <> tasks.id
-      order by seq desc limit ${limits.pastVisits}) as visits,
+      order by at desc, seq desc limit ${limits.pastVisits}) as visits,
     ${openFindings} as "openFindings"
   from unnest(tasks.elevator_ids) unit (id) where tasks.completed_at is null`);
 
-const file = (historyQuery: string): string => `(select row_to_json(file) from (select
+/** A repair may arrive after its task was completed, or its elevator taken off the task. */
+const findingsAtSite = list(`
+  select unit.id as "elevatorId", '[]'::json as visits, ${openFindings} as "openFindings"
+  from elevators unit where unit.client_id = tasks.client_id`);
+
+const outOfServiceIds = `array(
+  select id from elevators unit where unit.client_id = tasks.client_id and tasks.completed_at is null
+    and (select out_of_service from service_states where elevator_id = unit.id order by seq desc limit 1)
+  order by id)`;
+
+const file = (
+  historyQuery: string,
+  outOfServiceQuery = outOfServiceIds,
+): string => `(select row_to_json(file) from (select
   ${fields('tasks', taskSchema)},
   ${client} as client,
   ${elevators} as elevators,
@@ -75,6 +93,8 @@ const file = (historyQuery: string): string => `(select row_to_json(file) from (
   ${people} as people,
   ${records.join(',\n')},
   ${historyQuery} as history,
+  ${outOfServiceQuery} as "outOfServiceIds",
+  tasks.call_out as "callOut",
   tasks.frozen,
   (select fingerprint from sealed_reports where task_id = tasks.id and tasks.completed_at is not null) as fingerprint
 ) file)`;
@@ -84,5 +104,8 @@ type FileJson = RawBuilder<TaskFileData>;
 /** The file of the row of `tasks` at hand. */
 export const taskFileJson: FileJson = sql.raw(file(history));
 
-/** Only marking a finding fixed depends on the elevators' history, so most pushes go without it. */
-export const taskFileJsonWithoutHistory: FileJson = sql.raw(file(`'[]'::json`));
+/** What a repair or a submission needs to know of other tasks. */
+export const taskFileJsonWithoutPastVisits: FileJson = sql.raw(file(findingsAtSite));
+
+/** No other entry depends on another task. */
+export const taskFileJsonWithoutHistory: FileJson = sql.raw(file(`'[]'::json`, `'[]'::json`));

@@ -8,8 +8,10 @@ type Person = Pick<Employee, 'id' | 'role'>;
 
 const dayMs = 24 * 60 * 60 * 1000;
 
+export const daysAheadOnPhone = 7;
+
 /** A supervisor's direct reports, plus anyone else who has no active supervisor. */
-const teamOf = (supervisorId: string): RawBuilder<string> => sql`(
+export const teamOf = (supervisorId: string | RawBuilder<unknown>): RawBuilder<string> => sql`(
   select member.id from employees member
   left join employees boss on boss.id = member.supervisor_id and boss.active and boss.role = 'supervisor'
   where member.id <> ${supervisorId} and coalesce(boss.id, ${supervisorId}) = ${supervisorId})`;
@@ -46,7 +48,15 @@ export function phoneScope(
     select id, revision from tasks where assignee_id in ${people} and completed_at >= ${new Date(nowMs - daysBack * dayMs)}`;
 
   const self = sql<string>`(${person.id})`;
-  const parts = [open(self, sql`scheduled_at < ${endOfDay(7)}`), completed(self, 14)];
+  const parts = [
+    open(self, sql`scheduled_at < ${endOfDay(daysAheadOnPhone)}`),
+    // A task that the office postpones must not vanish from under the person who is working on it.
+    open(
+      self,
+      sql`scheduled_at >= ${endOfDay(daysAheadOnPhone)} and status in ('in_progress', 'awaiting_approval')`,
+    ),
+    completed(self, 14),
+  ];
   if (person.role === 'supervisor') {
     const team = teamOf(person.id);
     parts.push(

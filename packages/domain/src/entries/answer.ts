@@ -12,8 +12,8 @@ type Slot = Pick<Answer, 'elevatorId' | 'itemKey' | 'late'>;
 const fills = (slot: Slot) => (answer: Answer) =>
   answer.itemKey === slot.itemKey && answer.elevatorId === slot.elevatorId && answer.late === slot.late;
 
-const findingFrom = (file: TaskFile, slot: Slot): Finding | undefined =>
-  file.findings.find(
+const findingsFrom = (file: TaskFile, slot: Slot): Finding[] =>
+  file.findings.filter(
     (finding) =>
       finding.answer?.itemKey === slot.itemKey &&
       finding.elevatorId === slot.elevatorId &&
@@ -27,20 +27,27 @@ const itemFor = (file: TaskFile, authorId: string, itemKey: string): ChecklistIt
 const mayFill = (file: TaskFile, slot: Slot, authorId: string): boolean =>
   authorId === file.assigneeId || authorId === (file.answers.find(fills(slot))?.by ?? authorId);
 
-export function removeAnswer(draft: Draft, slot: Slot): void {
-  draft.remove('answers', fills(slot));
-  const finding = findingFrom(draft.file, slot);
-  if (finding) removeFinding(draft, finding.id);
+/** A finding that was fixed was no mistake, so it stays as the record of that work. */
+function withdrawFindings(draft: Draft, slot: Slot): void {
+  for (const { id } of findingsFrom(draft.file, slot)) {
+    if (!draft.file.repairs.some((repair) => repair.finding.id === id)) removeFinding(draft, id);
+  }
 }
 
-/** Keeps one finding for an unhealthy answer, and none for a healthy one. */
-function reviewFinding(draft: Draft, item: ChecklistItem, answer: Answer, newId: string): void {
-  const known = findingFrom(draft.file, answer);
-  if (isHealthy(item, answer.value)) {
-    if (known) removeFinding(draft, known.id);
-    return;
-  }
-  if (known?.answer?.value === answer.value) return;
+function removeAnswer(draft: Draft, slot: Slot): void {
+  draft.remove('answers', fills(slot));
+  withdrawFindings(draft, slot);
+}
+
+/** Clears an item's newest answer, which is the late one if there is one. */
+export function clearAnswer(draft: Draft, item: Omit<Slot, 'late'>): void {
+  removeAnswer(draft, { ...item, late: draft.file.answers.some(fills({ ...item, late: true })) });
+}
+
+/** Keeps one finding for an unhealthy answer. A new unhealthy value shows that a repair did not hold. */
+function raiseFinding(draft: Draft, item: ChecklistItem, answer: Answer, newId: string): void {
+  const known = findingsFrom(draft.file, answer).at(-1);
+  draft.remove('repairs', (repair) => repair.finding.id === known?.id);
   const { taskId, elevatorId, itemKey, value, by, late, answeredAt } = answer;
   draft.put('findings', {
     id: known?.id ?? newId,
@@ -87,7 +94,10 @@ export const answerRule: Rule<'answer'> = {
     if (!item || !read?.ok) return;
     const answer = { ...payload, value: read.value, ...authorship(draft.file, actor) };
     if (!mayFill(draft.file, answer, actor.id)) return;
+    const isRepeat = draft.file.answers.find(fills(answer))?.value === answer.value;
     draft.put('answers', answer);
-    reviewFinding(draft, item, answer, id);
+    if (isHealthy(item, answer.value)) withdrawFindings(draft, answer);
+    else if (!isRepeat || findingsFrom(draft.file, answer).length === 0)
+      raiseFinding(draft, item, answer, id);
   },
 };

@@ -1,9 +1,9 @@
 import { limits } from '../model/limits';
-import type { TaskFile } from '../model/task-file';
+import { isFrozen, type TaskFile } from '../model/task-file';
 import { checkEditable, hasHeld, type Actor } from '../rules/permissions';
 import type { Delete, Entity, Entry } from '../wire/entry';
 import { refuse, type Refusal } from '../wire/errors';
-import { answerRule, removeAnswer } from './answer';
+import { answerRule, clearAnswer } from './answer';
 import { Draft, type Change } from './draft';
 import { findingRule, removeFinding, repairRule } from './finding';
 import { holdRule } from './hold';
@@ -54,18 +54,29 @@ export function check(file: TaskFile, entry: Entry, actor: Actor): Refusal | nul
     if (!actor.supervises) return refuse('not_found');
     if (entry.entity !== 'statusChange') return refuse('not_assignee');
   }
-  if (entry.op === 'delete') return checkEditable(file, actor);
+  if (entry.op === 'delete') return checkDelete(file, entry, actor);
   if (isFull(file, entry)) return refuse('too_many_records');
   return ruleFor(entry.entity).check?.(file, entry, actor) ?? null;
 }
 
 function applyDelete(draft: Draft, entry: Delete): void {
-  if (entry.entity === 'answer') removeAnswer(draft, { ...entry.payload, late: false });
+  if (entry.entity === 'answer') clearAnswer(draft, entry.payload);
   else if (entry.entity !== 'finding')
     draft.remove(ruleFor(entry.entity).collection, (row) => 'id' in row && row.id === entry.entityId);
   // A finding that an answer caused goes only when the answer is corrected.
   else if (draft.file.findings.some(({ id, answer }) => id === entry.entityId && !answer))
     removeFinding(draft, entry.entityId);
+}
+
+/** Whoever's evidence is still taken may also take it back, but nobody else's, and nothing from a frozen report. */
+function checkDelete(file: TaskFile, entry: Delete, actor: Actor): Refusal | null {
+  const barred = checkEditable(file, actor);
+  if (!barred) return null;
+  const trial = new Draft(file);
+  applyDelete(trial, entry);
+  const mayGo = ({ row }: Change): boolean =>
+    row.by === actor.id && (!isFrozen(file) || ('late' in row && row.late));
+  return trial.changes.every(mayGo) ? null : barred;
 }
 
 /** Cannot fail, is idempotent, and names the rows that it changed. An unchanged file is returned as it came. */
@@ -77,6 +88,6 @@ export function apply(
 ): { file: TaskFile; changes: Change[] } {
   const draft = new Draft(file);
   if (entry.op === 'upsert') ruleFor(entry.entity).apply(draft, entry, actor, observed);
-  else if (!checkEditable(file, actor)) applyDelete(draft, entry);
+  else if (!checkDelete(file, entry, actor)) applyDelete(draft, entry);
   return { file: draft.changes.length > 0 ? draft.file : file, changes: draft.changes };
 }

@@ -21,7 +21,12 @@ export const workNoteRule: Rule<'workNote'> = {
 export const serviceStateRule: Rule<'serviceState'> = {
   collection: 'serviceStates',
   check: (file, { payload }) => checkSiteElevator(file, payload.elevatorId),
-  apply: (draft, entry, actor) => draft.add('serviceStates', recordOf(draft.file, entry, actor)),
+  apply(draft, entry, actor) {
+    if (!draft.add('serviceStates', recordOf(draft.file, entry, actor))) return;
+    const { elevatorId, outOfService } = entry.payload;
+    const others = draft.file.outOfServiceIds.filter((id) => id !== elevatorId);
+    draft.file.outOfServiceIds = outOfService ? [...others, elevatorId] : others;
+  },
 };
 
 export const milestoneRule: Rule<'milestone'> = {

@@ -7,6 +7,7 @@ import type { Draft } from './draft';
 /** What only the gateway can know about an entry. */
 export interface Observed {
   clockSkewS?: number;
+  arrivedMs?: number;
   /** The scanned codes that some elevator of any client has. */
   codesInUse?: ReadonlySet<string>;
 }

@@ -1,5 +1,6 @@
 import { onTime, type TaskFile, type TaskFileData } from '../model/task-file';
 import { workPhases } from '../model/vocabulary';
+import { clockIsWrong } from '../rules/clock';
 import { filesNotReceived } from '../rules/media';
 import { checkMover } from '../rules/permissions';
 import { actionOf, type StatusAction } from '../rules/status-machine';
@@ -8,7 +9,7 @@ import { latestVisit } from '../rules/visits';
 import type { PayloadInput } from '../wire/entry';
 import { refuse, type Refusal } from '../wire/errors';
 import { freeze, thaw } from './freezing';
-import type { Rule } from './rule';
+import type { Observed, Rule } from './rule';
 
 export type StatusDetails = Pick<
   PayloadInput<'statusChange'>,
@@ -44,6 +45,12 @@ export function checkReady(
   }
 }
 
+/** The clock may have gone wrong only after the tap, so the result is kept from lying in the future. */
+function corrected(at: string, { clockSkewS = 0, arrivedMs = Infinity }: Observed): string {
+  if (!clockIsWrong(clockSkewS)) return at;
+  return new Date(Math.min(Date.parse(at) - clockSkewS * 1000, arrivedMs)).toISOString();
+}
+
 export const statusChangeRule: Rule<'statusChange'> = {
   collection: 'statusChanges',
 
@@ -65,8 +72,9 @@ export const statusChangeRule: Rule<'statusChange'> = {
     );
   },
 
-  apply(draft, { entityId, payload }, actor) {
-    const { taskId, from, to, note, at } = payload;
+  apply(draft, { entityId, payload }, actor, observed) {
+    const { taskId, from, to, note } = payload;
+    const at = corrected(payload.at, observed);
     // A phone replays its outbox over newer copies of the file, and a stale move must not turn the status back.
     if (payload.after !== lastStatusChangeId(draft.file)) return;
     const action = actionOf(payload);

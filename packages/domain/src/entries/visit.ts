@@ -1,7 +1,7 @@
 import type { Visit } from '../model/evidence';
-import { limits } from '../model/limits';
 import { isFrozen, templateOf, type TaskFile } from '../model/task-file';
 import { pinnedVersion } from '../rules/checklist';
+import { clockIsWrong } from '../rules/clock';
 import { judgePosition, type Fix } from '../rules/geofence';
 import type { Actor } from '../rules/permissions';
 import type { Upsert } from '../wire/entry';
@@ -21,8 +21,6 @@ function fixOf(payload: Payload, half: 'arrive' | 'depart'): Fix | null {
 /** The ERP gave the task another checklist while the phone was offline. The visit still happened. */
 const templateSwapped = (file: TaskFile, payload: Payload): boolean =>
   (payload.checklistTemplateId ?? file.checklistTemplateId) !== file.checklistTemplateId;
-
-const clockIsWrong = (skewS: number): boolean => Math.abs(skewS) > limits.clockSkewS;
 
 function arrive(
   file: TaskFile,

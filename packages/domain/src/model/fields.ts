@@ -25,3 +25,10 @@ export const longitude = z.number().min(-180).max(180);
 
 export const labelSchema = z.partialRecord(z.enum(languages), z.string());
 export type Label = z.infer<typeof labelSchema>;
+
+/** A list from a sender that may know more kinds of element than we do. Those are left out. */
+export const knownOnly = <Item>(item: z.ZodType<Item>): z.ZodType<Item[]> =>
+  z
+    .array(item.nullable().catch(null))
+    .catch([])
+    .transform((items) => items.filter((each) => each !== null));

@@ -60,17 +60,41 @@ export type PastVisit = z.infer<typeof pastVisitSchema>;
 const elevatorHistorySchema = z.object({
   elevatorId: z.string(),
   visits: z.array(pastVisitSchema).describe('The last five submitted in other tasks, newest first.'),
-  openFindings: z.array(findingSchema).describe('Found in other tasks, and repaired in no other task.'),
+  openFindings: z
+    .array(findingSchema)
+    .describe('Found in other tasks, and neither repaired nor superseded there.'),
 });
 export type ElevatorHistory = z.infer<typeof elevatorHistorySchema>;
 
-/** What a report says that the ERP could otherwise edit after submission. */
+const emergencyTimesSchema = z.object({
+  reportedAt: timestamp,
+  acknowledgedAt: timestamp.nullable(),
+  arrivedAt: timestamp.nullable(),
+  releasedAt: timestamp.nullable(),
+  restoredAt: timestamp.nullable(),
+});
+export type EmergencyTimes = z.infer<typeof emergencyTimesSchema>;
+
+/** Records are told apart by id, since a phone's clock cannot say which came before a call. */
+const callOutSchema = z.object({
+  beganAt: timestamp.nullable().describe('Null if the emergency is as old as the task.'),
+  idsBeforeEmergency: z.array(z.string()).describe('Visits and milestones that are no part of its times.'),
+  idsBeforeCall: z.array(z.string()).describe('Visits and milestones that do not acknowledge the last call.'),
+});
+
+/** What a report says that the ERP or another task could otherwise change after submission. */
 const reportSubjectSchema = z.object({
   client: clientSchema.pick({ name: true, address: true, contractNo: true }),
-  elevators: z.array(elevatorSchema.pick({ id: true, label: true, model: true })),
+  elevators: z.array(
+    elevatorSchema.pick({ id: true, label: true, model: true }).extend({
+      inTask: z.boolean().describe('False if it is only mentioned for a finding, a repair or its state.'),
+      outOfService: z.boolean(),
+    }),
+  ),
+  stillOpen: z.array(findingSchema).describe("What other tasks found on this task's elevators."),
   visitType: z.enum(visitTypes),
   scheduledAt: timestamp,
-  reportedAt: timestamp,
+  emergency: emergencyTimesSchema.nullable(),
   templateVersion: z.int(),
   technicianName: z.string(),
 });
@@ -90,6 +114,10 @@ export const taskFileSchema = taskSchema.extend({
     .describe('Everyone whom the file mentions.'),
   ...collectionsSchema.shape,
   history: z.array(elevatorHistorySchema).describe('Empty once the task is completed.'),
+  outOfServiceIds: z
+    .array(z.string())
+    .describe("The client's elevators whose latest state, in any task, is stopped. Empty once completed."),
+  callOut: callOutSchema.nullable().describe('Set when an edit of the task calls its assignee out.'),
   frozen: reportSubjectSchema.nullable().describe('Set by a submission and cleared by a return.'),
   fingerprint: z.string().nullable().describe("The sealed report's SHA-256, once approved."),
 });

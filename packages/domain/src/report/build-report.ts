@@ -1,8 +1,6 @@
 import type { Finding } from '../model/evidence';
 import { nameOf, onTime, templateOf, type TaskFile } from '../model/task-file';
 import { answersOf, isHealthy } from '../rules/checklist';
-import { leftOutOfService } from '../rules/elevator-state';
-import { emergencyTimes } from '../rules/emergency';
 import { codeOf, verifyingScan } from '../rules/scan';
 import type { Report, ReportElevator, ReportFinding, ReportStop } from './report';
 import { subjectOf } from './subject';
@@ -12,10 +10,14 @@ const stop = (at: string, lat: number | null, lng: number | null): ReportStop =>
   position: lat === null || lng === null ? null : { lat, lng },
 });
 
-function findingsOn(file: TaskFile, elevatorId: string): ReportFinding[] {
+function findingsOn(file: TaskFile, elevatorId: string, stillOpen: readonly Finding[]): ReportFinding[] {
   const repairs = onTime(file.repairs);
   const isEarlier = (finding: Finding): boolean => finding.taskId !== file.id;
-  return [...onTime(file.findings), ...repairs.map((repair) => repair.finding).filter(isEarlier)]
+  return [
+    ...onTime(file.findings),
+    ...repairs.map((repair) => repair.finding).filter(isEarlier),
+    ...stillOpen,
+  ]
     .filter((finding) => finding.elevatorId === elevatorId)
     .map((finding) => {
       const { id, severity, component, answer, note, partNeeded, at } = finding;
@@ -25,10 +27,10 @@ function findingsOn(file: TaskFile, elevatorId: string): ReportFinding[] {
 }
 
 function elevatorsOf(file: TaskFile): ReportElevator[] {
-  const { elevators, templateVersion } = subjectOf(file);
+  const { elevators, stillOpen, templateVersion } = subjectOf(file);
   const items = templateOf(file, templateVersion)?.items ?? [];
   const answerTo = answersOf(file);
-  return elevators.map(({ id, label, model }) => {
+  return elevators.map(({ id, label, model, outOfService }) => {
     const scan = verifyingScan(file, id);
     return {
       id,
@@ -39,15 +41,15 @@ function elevatorsOf(file: TaskFile): ReportElevator[] {
         const value = answerTo(id, item) ?? null;
         return { item, value, healthy: value === null || isHealthy(item, value) };
       }),
-      findings: findingsOn(file, id),
-      outOfService: leftOutOfService(file, id),
+      findings: findingsOn(file, id, stillOpen),
+      outOfService,
     };
   });
 }
 
 /** The one model behind the offline preview, the approval screen and the PDF. */
 export function buildReport(file: TaskFile, company: Report['company']): Report {
-  const { client, visitType, scheduledAt, templateVersion, technicianName } = subjectOf(file);
+  const { client, visitType, scheduledAt, emergency, templateVersion, technicianName } = subjectOf(file);
   const signature = onTime(file.signatures).at(-1);
   const approval = file.statusChanges.find((change) => change.to === 'completed');
   return {
@@ -67,7 +69,7 @@ export function buildReport(file: TaskFile, company: Report['company']): Report 
           ? null
           : stop(visit.departAt, visit.departLat, visit.departLng),
     })),
-    emergency: visitType === 'emergency' ? emergencyTimes(file) : null,
+    emergency,
     workNotes: onTime(file.workNotes)
       .filter((note) => note.text.trim() !== '')
       .map((note) => ({ technicianName: nameOf(file, note.by), text: note.text })),

@@ -1,9 +1,10 @@
 import type { PastVisit } from '../model/task-file';
 import type { Report } from './report';
 
-/** What a report tells the next mechanic about each of its elevators. */
+/** What a report tells the next mechanic about each elevator that was visited, and not merely mentioned. */
 export function pastVisitsOf(report: Report): PastVisit[] {
-  return report.elevators.map((elevator) => ({
+  const visited = report.elevators.filter((elevator) => elevator.scan !== null);
+  return visited.map((elevator) => ({
     taskId: report.taskId,
     elevatorId: elevator.id,
     at: report.visits.at(-1)?.arrival.at ?? report.scheduledAt,

@@ -1,7 +1,6 @@
 import type { AnswerValue, Finding, MediaItem, Part, Signature } from '../model/evidence';
 import type { ChecklistItem } from '../model/records';
 import type { ReportSubject } from '../model/task-file';
-import type { EmergencyTimes } from '../rules/emergency';
 import type { Point } from '../rules/geofence';
 
 // What the client reads, in no language yet. It has no place for flags, distances, return reasons, or task and
@@ -22,7 +21,7 @@ export interface ReportFinding extends Pick<
   Finding,
   'id' | 'severity' | 'component' | 'answer' | 'note' | 'partNeeded' | 'at'
 > {
-  /** Found in an earlier task, and mentioned because this one fixed it. */
+  /** Found in an earlier task, and mentioned because it is still open or this one fixed it. */
   earlier: boolean;
   fixedAt: string | null;
 }
@@ -43,12 +42,11 @@ export type ReportMedia = Pick<
   'id' | 'phase' | 'kind' | 'durationS' | 'capturedAt' | 'elevatorId' | 'findingId' | 'sha256'
 >;
 
-export interface Report extends Omit<ReportSubject, 'elevators' | 'reportedAt'> {
+export interface Report extends Omit<ReportSubject, 'elevators' | 'stillOpen'> {
   format: 1;
   taskId: string;
   company: { name: string; timeZone: string };
   visits: { technicianName: string; arrival: ReportStop; departure: ReportStop | null }[];
-  emergency: EmergencyTimes | null;
   workNotes: { technicianName: string; text: string }[];
   elevators: ReportElevator[];
   media: ReportMedia[];

@@ -1,6 +1,7 @@
 import type { Elevator } from '../model/records';
 import { nameOf, taskElevators, type ReportSubject, type TaskFileData } from '../model/task-file';
-import { reportedAtOf } from '../rules/emergency';
+import { openFindings } from '../rules/elevator-state';
+import { emergencyTimes } from '../rules/emergency';
 
 /** The task's elevators, and any other at the site that was found faulty or mended: danger is never left out. */
 function reportedElevators(file: TaskFileData): Elevator[] {
@@ -9,16 +10,25 @@ function reportedElevators(file: TaskFileData): Elevator[] {
   return taskElevators({ ...file, elevatorIds });
 }
 
-/** Who and what a report is about: as submitted if it is frozen, otherwise as the ERP has it now. */
+/** Who and what a report is about: as submitted if it is frozen, otherwise as things stand now. */
 export function subjectOf(file: TaskFileData): ReportSubject {
   const { name, address, contractNo } = file.client;
   return (
     file.frozen ?? {
       client: { name, address, contractNo },
-      elevators: reportedElevators(file).map(({ id, label, model }) => ({ id, label, model })),
+      elevators: reportedElevators(file).map(({ id, label, model }) => ({
+        id,
+        label,
+        model,
+        inTask: file.elevatorIds.includes(id),
+        outOfService: file.outOfServiceIds.includes(id),
+      })),
+      stillOpen: openFindings(file).filter(
+        ({ taskId, elevatorId }) => taskId !== file.id && file.elevatorIds.includes(elevatorId),
+      ),
       visitType: file.visitType,
       scheduledAt: file.scheduledAt,
-      reportedAt: reportedAtOf(file),
+      emergency: file.visitType === 'emergency' ? emergencyTimes(file) : null,
       templateVersion: file.templateVersion,
       technicianName: nameOf(file, file.assigneeId),
     }

@@ -1,20 +1,23 @@
 import type { Finding } from '../model/evidence';
 import type { ChecklistItem } from '../model/records';
-import { onTime, type PastVisit, type TaskFileData } from '../model/task-file';
+import type { PastVisit, TaskFileData } from '../model/task-file';
+import { languages } from '../model/vocabulary';
 
-/** This task's findings and those that earlier tasks left open, repaired here or not. */
-export const knownFindings = (file: TaskFileData): Finding[] => [
-  ...file.history.flatMap((history) => history.openFindings),
-  ...file.findings,
-];
+/** Two checklists may use one key for different checks, so the label must agree as well. */
+const isOfSameItem = ({ elevatorId, answer }: Finding, other: Finding): boolean =>
+  answer !== null &&
+  elevatorId === other.elevatorId &&
+  answer.itemKey === other.answer?.itemKey &&
+  languages.every((language) => answer.label[language] === other.answer?.label[language]);
 
+/** From this task and earlier ones. This task's finding on a checklist item supersedes an earlier one's. */
 export function openFindings(file: TaskFileData): Finding[] {
   const repaired = new Set(file.repairs.map((repair) => repair.finding.id));
-  return knownFindings(file).filter((finding) => !repaired.has(finding.id));
+  const earlier = file.history
+    .flatMap((history) => history.openFindings)
+    .filter((finding) => !file.findings.some((own) => isOfSameItem(own, finding)));
+  return [...earlier, ...file.findings].filter((finding) => !repaired.has(finding.id));
 }
-
-export const leftOutOfService = (file: TaskFileData, elevatorId: string): boolean =>
-  onTime(file.serviceStates).findLast((state) => state.elevatorId === elevatorId)?.outOfService ?? false;
 
 export const pastVisits = (file: TaskFileData, elevatorId: string): PastVisit[] =>
   file.history.find((history) => history.elevatorId === elevatorId)?.visits ?? [];

@@ -1,23 +1,17 @@
-import { isFrozen, onTime, type TaskFileData } from '../model/task-file';
+import { isFrozen, onTime, type EmergencyTimes, type TaskFileData } from '../model/task-file';
 import type { MilestoneKind } from '../model/vocabulary';
-import { latestVisit } from './visits';
 
-export interface EmergencyTimes {
-  reportedAt: string;
-  acknowledgedAt: string | null;
-  arrivedAt: string | null;
-  releasedAt: string | null;
-  restoredAt: string | null;
-}
-
-/** When the ERP names no time, the trouble counts as reported when the task was pushed. */
+/** When the ERP names no time, the trouble counts as reported when it was pushed as an emergency. */
 export const reportedAtOf = (file: TaskFileData): string =>
-  file.frozen?.reportedAt ?? file.reportedAt ?? file.createdAt;
+  file.frozen?.emergency?.reportedAt ?? file.reportedAt ?? file.callOut?.beganAt ?? file.createdAt;
 
+/** The times outlast a reassignment: passengers whom the first technician released stay released. */
 export function emergencyTimes(file: TaskFileData): EmergencyTimes {
+  if (file.frozen?.emergency) return file.frozen.emergency;
+  const counts = ({ id }: { id: string }): boolean => !file.callOut?.idsBeforeEmergency.includes(id);
   const first = (kind: MilestoneKind): string | null =>
-    onTime(file.milestones).find((milestone) => milestone.kind === kind)?.at ?? null;
-  const arrivedAt = onTime(file.visits)[0]?.arriveAt ?? null;
+    onTime(file.milestones).find((milestone) => milestone.kind === kind && counts(milestone))?.at ?? null;
+  const arrivedAt = onTime(file.visits).find(counts)?.arriveAt ?? null;
   return {
     reportedAt: reportedAtOf(file),
     acknowledgedAt: first('acknowledged') ?? arrivedAt,
@@ -27,10 +21,11 @@ export function emergencyTimes(file: TaskFileData): EmergencyTimes {
   };
 }
 
-/** Each new assignee acknowledges for themselves. Checking in says as much as the tap does. */
+/** Each call is acknowledged anew, by the one who was called. Checking in says as much as the tap does. */
 export const awaitsAcknowledgement = (file: TaskFileData): boolean =>
   file.visitType === 'emergency' &&
   !file.cancelled &&
   !isFrozen(file) &&
-  !latestVisit(file) &&
-  !file.milestones.some((milestone) => milestone.by === file.assigneeId);
+  ![...file.visits, ...file.milestones].some(
+    ({ id, by }) => by === file.assigneeId && !file.callOut?.idsBeforeCall.includes(id),
+  );

@@ -1,7 +1,7 @@
 import { limits } from '../model/limits';
 import { collections, onTime, type TaskFileData } from '../model/task-file';
 import type { PositionFlag } from '../model/vocabulary';
-import { leftOutOfService } from './elevator-state';
+import { subjectOf } from '../report/subject';
 import { filesNotReceived } from './media';
 import { actionOf } from './status-machine';
 
@@ -16,8 +16,12 @@ export const timeOnSiteMs = (file: TaskFileData): number =>
 
 /** Gravest first. */
 const tests = {
-  unsafe: (file) => file.findings.some((finding) => finding.severity === 'unsafe'),
-  out_of_service: (file) => file.serviceStates.some((state) => leftOutOfService(file, state.elevatorId)),
+  unsafe: (file) =>
+    [...file.findings, ...subjectOf(file).stillOpen].some(({ severity }) => severity === 'unsafe'),
+  out_of_service: (file) => subjectOf(file).elevators.some((elevator) => elevator.outOfService),
+  elevator_added: ({ frozen, elevatorIds }) =>
+    frozen !== null &&
+    !elevatorIds.every((id) => frozen.elevators.some((each) => each.id === id && each.inTask)),
   mocked: (file) => flagged(file, 'mocked'),
   reused_photo: (file) => file.media.some((item) => item.reused),
   finding: (file) => file.findings.some((finding) => finding.severity !== 'unsafe'),

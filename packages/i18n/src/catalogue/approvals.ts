@@ -61,10 +61,10 @@ export const approvals = {
   },
   'exception.unsafe': { en: 'Unsafe elevator', ar: 'مصعد غير آمن', bn: 'অনিরাপদ লিফট', ml: 'ലിഫ്റ്റ് അപകടകരം' },
   'exception.unsafe.why': {
-    en: 'The technician found something dangerous.',
-    ar: 'وجد الفني ما يشكّل خطرًا.',
-    bn: 'টেকনিশিয়ান বিপজ্জনক কিছু পেয়েছেন।',
-    ml: 'ടെക്നീഷ്യൻ അപകടകരമായ തകരാർ കണ്ടെത്തി.',
+    en: 'Something dangerous was found on this visit, or is still open from an earlier one.',
+    ar: 'رُصد خطر في هذه الزيارة، أو ما زال قائمًا من زيارة سابقة.',
+    bn: 'এই ভিজিটে বিপজ্জনক কিছু পাওয়া গেছে, অথবা আগের ভিজিটের বিপদ এখনও রয়ে গেছে।',
+    ml: 'ഈ സന്ദർശനത്തിൽ അപകടകരമായ തകരാർ കണ്ടെത്തി, അല്ലെങ്കിൽ മുമ്പ് കണ്ടെത്തിയത് പരിഹരിച്ചിട്ടില്ല.',
   },
   'exception.out_of_service': {
     en: 'Left out of service',
@@ -160,6 +160,18 @@ export const approvals = {
     ar: 'ما زالت بعض الصور أو الفيديوهات على هاتف الفني.',
     bn: 'কিছু ছবি বা ভিডিও এখনো টেকনিশিয়ানের ফোনে আছে।',
     ml: 'ചില ഫോട്ടോകളോ വീഡിയോകളോ ഇപ്പോഴും ടെക്നീഷ്യന്റെ ഫോണിലാണ്.',
+  },
+  'exception.elevator_added': {
+    en: 'Elevator not visited',
+    ar: 'مصعد لم تتم زيارته',
+    bn: 'লিফট পরিদর্শন বাকি',
+    ml: 'ലിഫ്റ്റ് പരിശോധിച്ചില്ല',
+  },
+  'exception.elevator_added.why': {
+    en: 'The office added an elevator after the report was submitted. Return the task to have it visited.',
+    ar: 'أضاف المكتب مصعدًا بعد إرسال التقرير. أعد المهمة إلى الفني لتتم زيارته.',
+    bn: 'রিপোর্ট জমা দেওয়ার পরে অফিস একটি লিফট যোগ করেছে। সেটি পরিদর্শনের জন্য কাজটি ফেরত পাঠান।',
+    ml: 'റിപ്പോർട്ട് സമർപ്പിച്ച ശേഷം ഓഫീസ് ഒരു ലിഫ്റ്റ് ചേർത്തു. അത് പരിശോധിക്കാൻ ജോലി തിരിച്ചയയ്ക്കുക.',
   },
   'exception.late_evidence': {
     en: 'Late evidence',

@@ -53,6 +53,7 @@ create table tasks (
   cancelled boolean not null default false,
   checklist_template_id text collate "C" not null,
   notes text not null,
+  call_out json,
   frozen json,
   completed_at timestamptz,
   created_at timestamptz not null,
@@ -63,7 +64,7 @@ create table tasks (
   check ((completed_at is not null) = (status = 'completed'))
 ) with (fillfactor = 85);
 create index tasks_open on tasks (assignee_id, scheduled_at) where completed_at is null and not cancelled;
-create index tasks_awaiting on tasks (assignee_id) where status = 'awaiting_approval' and not cancelled;
+create index tasks_started on tasks (assignee_id, scheduled_at) where status in ('in_progress', 'awaiting_approval');
 create index tasks_completed on tasks (assignee_id, completed_at) where completed_at is not null;
 create index tasks_open_at_client on tasks (client_id) where completed_at is null;
 

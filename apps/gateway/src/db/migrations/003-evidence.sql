@@ -113,13 +113,15 @@ create table findings (
   severity text not null check (severity in ('advisory', 'repair', 'unsafe')),
   component text,
   answer json,
+  -- The same for all findings on one checklist item.
+  item_hash text collate "C" generated always as (md5((answer ->> 'itemKey') || (answer -> 'label')::jsonb::text)) stored,
   note text not null,
   part_needed text not null,
   at timestamptz not null,
   check ((component is null) <> (answer is null)),
   primary key (task_id, id)
 );
-create index findings_elevator on findings (elevator_id);
+create index findings_elevator on findings (elevator_id, item_hash, seq);
 
 create table repairs (
   task_id text collate "C" not null references tasks,
@@ -146,6 +148,7 @@ create table service_states (
   at timestamptz not null,
   primary key (task_id, id)
 );
+create index service_states_elevator on service_states (elevator_id, seq);
 
 create table holds (
   task_id text collate "C" not null references tasks,
@@ -202,8 +205,9 @@ create table past_visits (
   elevator_id text collate "C" not null references elevators,
   seq bigint generated always as identity,
   task_id text collate "C" not null references tasks,
+  at timestamptz not null,
   content json not null,
-  primary key (elevator_id, seq)
+  primary key (elevator_id, at, seq)
 );
 
 -- `content` is the very text that `fingerprint` is the SHA-256 of.

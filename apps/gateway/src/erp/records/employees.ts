@@ -26,10 +26,12 @@ const schemaFor = (settings: Settings) =>
     active: field.flag,
     whatsappNumber: field.orNull(field.phoneNumber(settings.COMPANY_COUNTRY)),
     language: field.optional(field.language).describe("Taken on first insert only. Default: the company's."),
-    password: field.optional(field.textual(newPasswordSchema)).describe('Taken on first insert only.'),
+    password: field
+      .optional(field.textual(newPasswordSchema))
+      .describe('Taken only while the person has none.'),
   });
 type Sent = z.infer<ReturnType<typeof schemaFor>>;
-type Stored = Map<string, Omit<Sent, 'language' | 'password'>>;
+type Stored = Map<string, Omit<Sent, 'language' | 'password'> & { hasPassword: boolean }>;
 
 /** Node hashes on four threads. The other two stay free for sign-ins and files. */
 const hashingLanes = 2;
@@ -37,14 +39,15 @@ const hashingLanes = 2;
 /** Refuses what must be refused, and gives the people concerned as they stand: those named, and all above them. */
 async function judge(db: Db, batch: Batch<Sent>): Promise<Stored> {
   const { records } = batch;
-  const { rows } = await sql<Sent>`
+  const { rows } = await sql<Sent & { hasPassword: boolean }>`
     with recursive concerned as (
       select * from employees
       where id = any(${records.flatMap(({ id, supervisorId }) => [id, supervisorId])})
         or employee_code = any(${records.map(({ employeeCode }) => employeeCode)})
       union
       select boss.* from employees boss join concerned on boss.id = concerned.supervisor_id)
-    select id, employee_code, name, role, supervisor_id, active, whatsapp_number from concerned`.execute(db);
+    select id, employee_code, name, role, supervisor_id, active, whatsapp_number, password_hash is not null as has_password
+    from concerned`.execute(db);
   const stored = byId(rows);
   // Each refusal leaves a person as they were, which another record may have counted on.
   for (let unsettled = true; unsettled;) {
@@ -56,14 +59,27 @@ async function judge(db: Db, batch: Batch<Sent>): Promise<Stored> {
   return stored;
 }
 
-async function hashPasswords(newcomers: readonly Sent[]): Promise<Map<string, string>> {
+async function hashPasswords(people: readonly Sent[]): Promise<Map<string, string>> {
   const hashes = new Map<string, string>();
-  const waiting = newcomers.values();
+  const waiting = people.values();
   async function lane(): Promise<void> {
     for (const { id, password } of waiting) if (password) hashes.set(id, await hashPassword(password));
   }
   await Promise.all(Array.from({ length: hashingLanes }, lane));
   return hashes;
+}
+
+/** A password that has been set since the hashing began is kept. */
+async function setFirstPasswords(
+  db: Db,
+  hashes: Map<string, string>,
+  records: readonly Sent[],
+): Promise<void> {
+  const rows = records.flatMap(({ id }) => (hashes.has(id) ? { id, passwordHash: hashes.get(id) } : []));
+  if (rows.length === 0) return;
+  await sql`
+    update employees set password_hash = next.password_hash from ${rowsOf('employees', rows)} next
+    where employees.id = next.id and employees.password_hash is null`.execute(db);
 }
 
 async function update(db: Db, records: readonly Sent[], stored: Stored, now: Date): Promise<void> {
@@ -92,19 +108,21 @@ export const employeeKind = ({ settings, clock }: Pick<Context, 'settings' | 'cl
   schema: schemaFor(settings),
 
   async save(batch, database) {
-    const newTo = (stored: Stored): Sent[] => batch.records.filter(({ id }) => !stored.has(id));
     // Hashing is slow, so a first look finds who needs it, and it is done while nothing is held.
-    const hashes = await hashPasswords(newTo(await database.run((db) => judge(db, batch))));
+    const known = await database.run((db) => judge(db, batch));
+    const hashes = await hashPasswords(batch.records.filter(({ id }) => !known.get(id)?.hasPassword));
 
     await database.transaction(async (db) => {
       const stored = await judge(db, batch);
-      const newcomers = newTo(stored).map(({ password, ...record }) => ({
-        ...record,
-        language: record.language ?? settings.COMPANY_LANGUAGE,
-        passwordHash: hashes.get(record.id) ?? null,
-        searchKey: searchKey(record.name),
-      }));
+      const newcomers = batch.records
+        .filter(({ id }) => !stored.has(id))
+        .map(({ password, ...record }) => ({
+          ...record,
+          language: record.language ?? settings.COMPANY_LANGUAGE,
+          searchKey: searchKey(record.name),
+        }));
       await writeTogether(db, insertRows('employees', newcomers));
+      await setFirstPasswords(db, hashes, batch.records);
       await update(db, batch.records, stored, new Date(clock.nowMs()));
     });
   },

@@ -1,7 +1,7 @@
-import { isFrozen, type Employee, type Refusal, type Task } from '@emt/domain';
+import { collections, type Employee, type Refusal, type Task } from '@emt/domain';
 import { sql } from 'kysely';
 import type { Db } from '../../db/connection';
-import { onlyRow } from '../../db/statements';
+import { onlyRow, snakeCase } from '../../db/statements';
 import { among } from './among';
 import { conflict, invalid, unknown } from './batch';
 import { byId, changedFields } from './kind';
@@ -15,7 +15,7 @@ export interface TaskEdit {
   before: SentTask | undefined;
 }
 
-type Progress = Pick<Task, 'id' | 'status'> & { visited: boolean };
+type Progress = Pick<Task, 'id' | 'status'> & { visited: boolean; hasEvidence: boolean };
 type Assignee = Pick<Employee, 'id' | 'role' | 'active'>;
 
 /** Everything in the database that bears on some edits. */
@@ -31,6 +31,11 @@ interface Facts {
 /** Whether an edit puts the task on someone's phone: it is new, reassigned or no longer cancelled. */
 export const assigns = ({ task, before }: TaskEdit): boolean =>
   !task.cancelled && (before?.assigneeId !== task.assigneeId || before.cancelled);
+
+const hasAny = (collection: string): string =>
+  `(select count(*) > 0 from ${snakeCase(collection)} where task_id = tasks.id)`;
+const visited = sql.raw(hasAny('visits'));
+const hasEvidence = sql.raw(collections.map(hasAny).join(' or '));
 
 /** Locks the stored tasks in id order, as phones do, and then reads what the lock now holds still. */
 export async function lockAndReadFacts(db: Db, edits: readonly TaskEdit[]): Promise<Facts> {
@@ -56,7 +61,7 @@ export async function lockAndReadFacts(db: Db, edits: readonly TaskEdit[]): Prom
     }>`
       select
         to_json(array(
-          select json_build_object('id', id, 'status', status, 'visited', (select count(*) > 0 from visits where task_id = tasks.id))
+          select json_build_object('id', id, 'status', status, 'visited', ${visited}, 'hasEvidence', ${hasEvidence})
           from tasks where ${stored})) as progress,
         to_json(array(select id from clients where ${named((task) => task.clientId)})) as clients,
         to_json(array(
@@ -85,9 +90,9 @@ function checkProgress({ task, before }: TaskEdit, facts: Facts): Refusal | null
     return conflict(changedFields(task, before).join(', '), 'Cannot change once the task is completed');
   if (progress.visited && task.checklistTemplateId !== before.checklistTemplateId)
     return conflict('checklistTemplateId', 'Cannot change once the task has a visit');
-  // Its approval would otherwise send one client's report to another.
-  if (isFrozen(progress) && task.clientId !== before.clientId)
-    return conflict('clientId', 'Cannot change while the report awaits approval');
+  // Its approval would otherwise send one client's evidence to another.
+  if (progress.hasEvidence && task.clientId !== before.clientId)
+    return conflict('clientId', 'Cannot change once the task has evidence. Cancel it and push a new task');
   return null;
 }
 

@@ -1,4 +1,4 @@
-import { limits, visitTypes } from '@emt/domain';
+import { limits, visitTypes, type Calendar } from '@emt/domain';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Context } from '../../context';
@@ -7,28 +7,38 @@ import { insertRows, rowsOf, writeTogether, type Statement } from '../../db/stat
 import { renewal } from '../../tasks/files';
 import { erpLimits } from '../limits';
 import { among } from './among';
+import { callsOut, recordCallOuts } from './call-outs';
 import * as field from './fields';
 import { byId, differs, idsOf, type Kind } from './kind';
-import { assigns, checkEdit, lockAndReadFacts, type SentTask, type TaskEdit } from './task-rules';
+import { notificationWrites } from './notifications';
+import { checkEdit, lockAndReadFacts, type SentTask, type TaskEdit } from './task-rules';
 
-const schema = z.object({
+const fields = z.object({
   id: field.id,
   clientId: field.reference,
   elevatorIds: field.ids(erpLimits.elevatorsPerTask),
-  assigneeId: field.reference,
+  assigneeId: field.optional(field.reference).describe('Required, except in a cancellation.'),
   visitType: field.oneOf(visitTypes),
   scheduledAt: field.time,
-  reportedAt: field.orNull(field.time).describe("When an emergency's clock starts. Default: its first push."),
+  reportedAt: field
+    .orNull(field.time)
+    .describe("When an emergency's clock starts. Default: its push as one."),
   cancelled: field.flagOrFalse,
   checklistTemplateId: field.reference,
   notes: field.description(limits.noteChars),
 });
 
+const schema = fields.refine(({ assigneeId, cancelled }) => cancelled || assigneeId !== undefined, {
+  path: ['assigneeId'],
+  error: 'Is required',
+});
+type Sent = z.infer<typeof schema>;
+
 /** Only pushes write these fields, so no lock is needed to compare them, and a re-push keeps no phone waiting. */
-async function findEdits(db: Db, tasks: readonly SentTask[]): Promise<Map<string, TaskEdit>> {
+async function findEdits(db: Db, tasks: readonly Sent[]): Promise<Map<string, TaskEdit>> {
   const rows = await db
     .selectFrom('tasks')
-    .select(schema.keyof().options)
+    .select(fields.keyof().options)
     .where(among('id', idsOf(tasks)))
     .execute();
   const stored = byId(
@@ -38,11 +48,16 @@ async function findEdits(db: Db, tasks: readonly SentTask[]): Promise<Map<string
       reportedAt: row.reportedAt?.toISOString() ?? null,
     })),
   );
-  return new Map(
-    tasks
-      .filter((task) => differs(task, stored.get(task.id)))
-      .map((task) => [task.id, { task, before: stored.get(task.id) }]),
-  );
+  const edits = new Map<string, TaskEdit>();
+  for (const sent of tasks) {
+    const before = stored.get(sent.id);
+    const assigneeId = sent.assigneeId ?? before?.assigneeId;
+    // Nobody ever had this task, so there is nothing to cancel.
+    if (assigneeId === undefined) continue;
+    const task = { ...sent, assigneeId };
+    if (differs(task, before)) edits.set(task.id, { task, before });
+  }
+  return edits;
 }
 
 function updateRows(tasks: readonly SentTask[], now: Date): Statement[] {
@@ -59,26 +74,20 @@ function updateRows(tasks: readonly SentTask[], now: Date): Statement[] {
   ];
 }
 
-async function write(db: Db, edits: readonly TaskEdit[], now: Date): Promise<void> {
+async function write(db: Db, edits: readonly TaskEdit[], calendar: Calendar, now: Date): Promise<void> {
   const at = now.toISOString();
   const added = edits.flatMap(({ task, before }) =>
     before ? [] : { ...task, createdAt: at, updatedAt: at },
   );
   const changed = edits.flatMap(({ task, before }) => (before ? task : []));
-  const notifications = edits
-    .filter(assigns)
-    .map(({ task }) => ({ taskId: task.id, employeeId: task.assigneeId, kind: 'task_assigned', at }));
   await writeTogether(db, [
     ...insertRows('tasks', added),
     ...updateRows(changed, now),
-    ...insertRows('notifications', notifications),
+    ...notificationWrites(edits, calendar, now),
   ]);
 }
 
-const callsOut = (edit: TaskEdit): boolean =>
-  edit.task.visitType === 'emergency' && (assigns(edit) || edit.before?.visitType !== 'emergency');
-
-export const taskKind = (context: Context): Kind<SentTask> => ({
+export const taskKind = (context: Context): Kind<Sent> => ({
   name: 'Task',
   schema,
 
@@ -93,8 +102,10 @@ export const taskKind = (context: Context): Kind<SentTask> => ({
       });
       const accepted = batch.records.flatMap(({ id }) => edits.get(id) ?? []);
       const now = new Date(context.clock.nowMs());
-      await write(db, accepted, now);
-      const emergencies = accepted.filter(callsOut).map(({ task }) => task.id);
+      await write(db, accepted, context.calendar, now);
+      const calls = accepted.filter(callsOut);
+      await recordCallOuts(db, calls, now);
+      const emergencies = calls.map(({ task }) => task.id);
       await context.alerts.announceEmergencies(db, emergencies, now);
     }),
 });

@@ -68,8 +68,8 @@ export function logbookData(job: LogbookJob, wording: Wording): LayoutData {
       [t('pdf.contract'), client.contractNo],
     ],
     verdicts: [
-      ...(last?.outOfService
-        ? [{ tone: 'danger', label: t('pdf.outOfService'), values: [format.date(last.at)] }]
+      ...(job.stoppedAt
+        ? [{ tone: 'danger', label: t('pdf.outOfService'), values: [format.date(job.stoppedAt)] }]
         : []),
       ...(open.length === 0 ? [{ tone: 'good', label: t('pdfLogbook.noneOpen'), values: [] }] : []),
     ],

@@ -3,6 +3,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import History from 'lucide-react-native/icons/history';
 import Images from 'lucide-react-native/icons/images';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -17,6 +18,7 @@ import type { BadgeLook } from '../../design';
 export const exceptionLooks: Record<Exception, BadgeLook> = {
   unsafe: { icon: OctagonAlert, tone: 'danger' },
   out_of_service: { icon: PowerOff, tone: 'danger' },
+  elevator_added: { icon: ListPlus, tone: 'caution' },
   mocked: { icon: MapPinX, tone: 'caution' },
   reused_photo: { icon: Images, tone: 'caution' },
   finding: { icon: TriangleAlert, tone: 'caution' },

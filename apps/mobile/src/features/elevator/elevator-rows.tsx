@@ -37,7 +37,7 @@ export const ElevatorSummary = memo(function ElevatorSummary(): ReactNode {
   const { t, format } = useLanguage();
   const navigation = useAppNavigation();
   const taskId = useTaskId();
-  const elevators = useTaskValue(({ file }) => progressOf(file).elevators);
+  const elevators = useTaskValue(({ file }) => progressOf(file).mentioned);
   return (
     <Section title={t('preview.elevators')}>
       <Rows>

@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Trend } from '../checklist/trend';
 import { rangeText } from '../checklist/wording';
 import { ElevatorFindings } from '../findings/elevator-findings';
-import { elevatorProgress, progressOf } from '../visit/progress';
+import { progressOf } from '../visit/progress';
 import { useEditable, useTaskValue, useWorkBarred } from '../visit/task-scope';
 import { ElevatorBadges } from './elevator-badges';
 import { ElevatorGone } from './elevator-rows';
@@ -51,7 +51,7 @@ export function ElevatorScreen({ route, navigation }: ScreenProps<'Elevator'>): 
   const editable = useEditable();
   const barred = useWorkBarred();
   const { run } = useCommand();
-  const elevator = useTaskValue(({ file }) => elevatorProgress(file, elevatorId));
+  const elevator = useTaskValue(({ file }) => progressOf(file).mentioned.find(({ id }) => id === elevatorId));
   const clientName = useTaskValue(({ file }) => file.client.name);
   if (!elevator) return <ElevatorGone />;
 

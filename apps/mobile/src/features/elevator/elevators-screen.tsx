@@ -23,7 +23,9 @@ export function ElevatorsScreen({ route }: ScreenProps<'Elevators'>): ReactNode 
   const { t, format } = useLanguage();
   const { take, next } = useSteps();
   const barred = useWorkBarred();
-  const elevators = useTaskValue(({ file }) => progressOf(file).elevators);
+  const elevators = useTaskValue(
+    ({ file }) => progressOf(file)[opens === 'Checklist' ? 'elevators' : 'mentioned'],
+  );
   const required = useTaskValue(({ file }) => progressOf(file).required);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed);

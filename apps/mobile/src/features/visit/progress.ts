@@ -3,13 +3,13 @@ import {
   awaitsAcknowledgement,
   isFrozen,
   latestVisit,
-  leftOutOfService,
   missingForSubmit,
   openFindings,
   subjectOf,
   templateOf,
+  verifyingScan,
   type ChecklistItem,
-  type Elevator,
+  type ReportSubject,
   type TaskFile,
   type WorkPhase,
 } from '@emt/domain';
@@ -18,13 +18,14 @@ export type Step =
   | { kind: 'acknowledge' | 'check_in' | 'start' | 'scan' | WorkPhase | 'check_out' | 'report' }
   | { kind: 'checklist'; elevatorId?: string; itemKey?: string };
 
-export interface ElevatorProgress extends Pick<Elevator, 'id' | 'label' | 'model'> {
+type MentionedElevator = ReportSubject['elevators'][number];
+
+export interface ElevatorProgress extends MentionedElevator {
   verified: boolean;
   /** The required items that have no answer, in the checklist's order. */
   missingKeys: string[];
   openFindings: number;
   unsafe: boolean;
-  outOfService: boolean;
 }
 
 interface Progress {
@@ -32,6 +33,8 @@ interface Progress {
   /** How many answers each elevator needs. */
   required: number;
   elevators: ElevatorProgress[];
+  /** The task's elevators, and the others on which it found or mended something. */
+  mentioned: ElevatorProgress[];
   missingPhases: WorkPhase[];
 }
 
@@ -43,11 +46,10 @@ function measure(file: TaskFile): Progress {
       elevator.id,
       {
         ...elevator,
-        verified: true,
+        verified: elevator.inTask || verifyingScan(file, elevator.id) !== undefined,
         missingKeys: [],
         openFindings: 0,
         unsafe: false,
-        outOfService: leftOutOfService(file, elevator.id),
       },
     ]),
   );
@@ -64,10 +66,12 @@ function measure(file: TaskFile): Progress {
     elevator.openFindings += 1;
     elevator.unsafe ||= severity === 'unsafe';
   }
+  const mentioned = [...byId.values()];
   return {
     items,
     required: items.filter((item) => item.required).length,
-    elevators: [...byId.values()],
+    elevators: mentioned.filter((elevator) => elevator.inTask),
+    mentioned,
     missingPhases,
   };
 }
@@ -92,6 +96,16 @@ export const elevatorProgress = (file: TaskFile, elevatorId: string | null): Ele
 export function soleElevatorId(file: TaskFile): string | undefined {
   const { elevators } = progressOf(file);
   return elevators.length === 1 ? elevators[0]?.id : undefined;
+}
+
+/** The elevator that was last scanned or answered for. */
+export function currentElevatorId(file: TaskFile): string | undefined {
+  const touches = [
+    ...file.answers.map(({ elevatorId, answeredAt }) => ({ elevatorId, at: answeredAt })),
+    ...file.scans.flatMap(({ elevatorId, scannedAt }) => (elevatorId ? { elevatorId, at: scannedAt } : [])),
+  ].filter(({ elevatorId }) => file.elevatorIds.includes(elevatorId));
+  if (touches.length === 0) return soleElevatorId(file);
+  return touches.reduce((latest, touch) => (touch.at >= latest.at ? touch : latest)).elevatorId;
 }
 
 export const isUnfinished = (elevator: ElevatorProgress): boolean => elevator.missingKeys.length > 0;

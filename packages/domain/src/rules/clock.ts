@@ -1,0 +1,3 @@
+import { limits } from '../model/limits';
+
+export const clockIsWrong = (skewS: number): boolean => Math.abs(skewS) > limits.clockSkewS;
