@@ -81,12 +81,21 @@ test('a photo that is deleted before it was sent never leaves the phone', async 
 });
 
 test('a photo whose deletion the gateway refuses is sent after all', async () => {
-  const { erp, team, task, phone, pass } = await setUp();
+  const { erp, team, task, phone, phoneOf, pass } = await setUp();
+  phone.link = on('/media', offline);
   const id = await must(phone.capture(task.id, 'before', await photoOf()));
+  await phone.sync();
+  phone.link = offline;
   await must(phone.client.work.remove(task.id, 'media', id));
   await erp.save('tasks', { ...task, assigneeId: team.colleague.id });
+  const next = await phoneOf(team.colleague);
+  await next.sync();
+  await next.visit(task);
+  await next.sync();
+  phone.link = working;
+  await phone.sync();
   await pass(minuteMs);
-  expect((await erp.task(task.id)).media).toMatchObject([{ id, uploadState: 'done' }]);
+  expect((await erp.task(task.id)).media[0]).toMatchObject({ id, uploadState: 'done' });
 });
 
 test('a file whose record the next assignee deleted leaves the queue', async () => {
@@ -119,4 +128,19 @@ test('a capture that a kill left without a record is removed, and queued ones ar
   await phone.restart();
   await settle();
   expect(phone.disk.mediaPaths()).toEqual(queued);
+});
+
+test('a failed file can be given up after submission, and one that may still go cannot', async () => {
+  const { task, phone } = await setUp();
+  phone.link = offline;
+  const id = await must(phone.capture(task.id, 'before', Buffer.from('not a picture')));
+  await phone.visit(task);
+  await must(phone.client.discardUpload(id));
+  phone.link = working;
+  await phone.sync();
+  expect(phone.client.uploads.get().get(id)?.failure).toBe('file_unreadable');
+
+  await must(phone.client.discardUpload(id));
+  expect([phone.unsent(), phone.client.task(task.id).get()?.sync]).toEqual([0, 'sent']);
+  expect(phone.disk.mediaPaths()).toHaveLength(2);
 });

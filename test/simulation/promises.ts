@@ -150,13 +150,23 @@ const checks = [
   [3, onlyAChangedTaskRefusesWork],
 ] as const;
 
+/** The ledger knows a tap by its time, which for a status change the gateway may have corrected. */
+const withTimesAsTapped = (file: TaskFileData, verdicts: Verdict[]): TaskFileData => ({
+  ...file,
+  statusChanges: file.statusChanges.map((change) => {
+    const verdict = verdicts.find(({ entry }) => entry.entityId === change.id);
+    return verdict ? { ...change, at: markOf(verdict.entry) } : change;
+  }),
+});
+
 /** Holds the gateway's final state against the ledger. Gives the deeds that were accepted. */
 export async function checkPromises(scene: Scene) {
   const { gateway, office, ledger } = scene;
   await noteAlerts(scene);
   await noteApprovals(scene, 'ended');
-  const files = await Promise.all([...office.tasks.keys()].map(gateway.erp.task));
   const verdicts = await readVerdicts(gateway);
+  const stored = await Promise.all([...office.tasks.keys()].map(gateway.erp.task));
+  const files = stored.map((file) => withTimesAsTapped(file, verdicts));
   const verdictsOn = ({ mark }: Deed) => verdicts.filter(({ entry }) => markOf(entry) === mark);
   const accepted = [...ledger.deeds.values()].filter((deed) =>
     verdictsOn(deed).some(({ refusal }) => !refusal),

@@ -10,7 +10,7 @@ import { watchForeground } from './platform/shared/foreground';
 
 // A background launch runs this file and mounts no screen, so nothing here may wait for React.
 const { ports, platform } = createNativeAdapters();
-const client = createClient(ports);
+const client = createClient({ ...ports, reportFault: console.warn });
 
 watchNetwork(ports.gatewayUrl, client.signals.network);
 watchForeground(client.signals.foreground);

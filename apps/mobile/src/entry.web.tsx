@@ -7,7 +7,7 @@ import { keepForOffline } from './platform/browser/offline';
 import { watchForeground } from './platform/shared/foreground';
 
 const { ports, platform } = createBrowserAdapters();
-const client = createClient(ports);
+const client = createClient({ ...ports, reportFault: console.warn });
 
 watchNetwork(client.signals.network);
 watchForeground(client.signals.foreground);

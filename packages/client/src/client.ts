@@ -12,7 +12,13 @@ import type { Workspace } from './workspace';
 
 const none: readonly never[] = [];
 const noUploads: ReadonlyMap<string, Upload> = new Map();
-const notSyncing: SyncStatus = { state: 'idle', unsentEntries: 0, unsentFiles: 0, loaded: false };
+const notSyncing: SyncStatus = {
+  state: 'idle',
+  failure: null,
+  unsentEntries: 0,
+  unsentFiles: 0,
+  loaded: false,
+};
 
 /** The phone's engine. It touches none of its ports before `start`. */
 export function createClient(ports: Ports): Client {
@@ -89,6 +95,7 @@ export function createClient(ports: Ports): Client {
     syncNow: () => signedIn((seat) => seat.workspace.wake()),
     drain: () => signedIn((seat) => seat.workspace.drain()),
     retryUpload: (mediaId) => change(({ uploader }) => uploader.retry(mediaId)),
+    discardUpload: (mediaId) => change(({ uploader }) => uploader.discard(mediaId)),
     dismissStub: (taskId) =>
       change(({ storage }) => storage.store.commit((writes) => writes.remove('stubs', taskId))),
     dismissRefused: (entryId) => change((open) => open.dismissRefused(entryId)),

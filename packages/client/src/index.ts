@@ -1,3 +1,4 @@
 export type * from './api';
 export type * from './ports';
 export { createClient } from './client';
+export { isHopeless } from './media/uploads';

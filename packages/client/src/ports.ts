@@ -53,5 +53,5 @@ export interface Ports {
   /** Called once for each notification, and never for those that stood before the first sign-in. */
   notify: (notification: TaskNotification, language: Language) => Promise<void>;
   /** Told of each exception that a command turned into `not_saved`, or that background work got over. */
-  reportFault?: (fault: unknown) => void;
+  reportFault: (fault: unknown) => void;
 }

@@ -7,7 +7,7 @@ export const fail = (reason: FailureReason): Failure => ({ ok: false, reason });
 
 /** A refusal without what only the wire needs. */
 export const failureOf = ({ reason, missing }: Omit<Failure, 'ok'>): Failure =>
-  missing ? { ok: false, reason, missing } : fail(reason);
+  missing?.length ? { ok: false, reason, missing } : fail(reason);
 
 export const mapResult = <From, To>(result: Result<From>, map: (value: From) => To): Result<To> =>
   result.ok ? { ok: true, value: map(result.value) } : result;
@@ -20,7 +20,7 @@ export async function orNotSaved<Value>(
   try {
     return await command();
   } catch (fault) {
-    ports.reportFault?.(fault);
+    ports.reportFault(fault);
     return fail('not_saved');
   }
 }

@@ -1,4 +1,5 @@
 import type { Result, SyncStatus } from './api';
+import type { Send } from './gateway/request';
 import { memoize } from './live';
 import { createUploader, type Uploader } from './media/uploads';
 import type { Ports } from './ports';
@@ -36,7 +37,12 @@ export async function openWorkspace(
   const storage = await openStorage(ports, storeName, changed);
   const { store, folder } = storage;
   const views = createViews(store, account.employee);
-  const sync = createSync(ports, storage, account, {
+  const send: Send = (request) => {
+    const unsent = String(unsentEntries(store) + store.count('uploads'));
+    return account.send({ ...request, headers: { ...request.headers, 'X-Unsent': unsent } });
+  };
+  const reporting = { ...account, send };
+  const sync = createSync(ports, storage, reporting, {
     changed,
     progressed: () => uploader.due(),
     cameOnline: () => void uploader.wake(),
@@ -44,7 +50,7 @@ export async function openWorkspace(
   const uploader: Uploader = createUploader(ports, {
     storage,
     views,
-    send: account.send,
+    send,
     isExpired: account.isExpired,
     videosMayGo,
     syncNow: sync.wake,
@@ -55,11 +61,13 @@ export async function openWorkspace(
   const statusOf = memoize(
     (
       state: SyncStatus['state'],
+      failure: SyncStatus['failure'],
       unsentEntries: number,
       unsentFiles: number,
       loaded: boolean,
     ): SyncStatus => ({
       state,
+      failure,
       unsentEntries,
       unsentFiles,
       loaded,
@@ -82,14 +90,16 @@ export async function openWorkspace(
     status: () =>
       statusOf(
         sync.state() === 'idle' && uploader.isBusy() ? 'syncing' : sync.state(),
+        sync.failure()?.reason ?? null,
         unsentEntries(store),
         store.count('uploads'),
         progressOf(store).syncedAtMs !== null,
       ),
 
-    wake() {
+    async wake() {
       void uploader.wake();
-      return sync.wake();
+      const result = await sync.wake();
+      return result.ok ? (sync.failure() ?? result) : result;
     },
 
     async drain() {

@@ -71,3 +71,18 @@ test('the last of 20 places is kept for the empty section, and a deletion makes 
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(phone.button('media.take.photo')).toBeEnabled();
 });
+
+test('a photo names the elevator that was just scanned, unless another is chosen', async ({
+  team,
+  openVisit,
+}) => {
+  const { liftA, liftB } = team;
+  const { phone, erpHas } = await openVisit({ elevatorIds: [liftA.id, liftB.id] });
+  await phone.arrive();
+  await phone.scan(liftB.qrCode);
+  await phone.photograph();
+  await phone.named(liftB.label).click();
+  await phone.page.getByRole('radio', { name: liftA.label }).click();
+  await phone.photograph('mediaKind.photo');
+  await erpHas({ media: [{ elevatorId: liftB.id }, { elevatorId: liftA.id }] });
+});

@@ -6,7 +6,7 @@ import { expect, type Phone } from '../support';
 /** A phone with the things that a technician does on a visit. */
 export function technicianWith(phone: Phone) {
   const { page, t, language } = phone;
-  const say = t as (key: MessageKey) => string;
+  const say = t as (key: MessageKey, values?: Record<string, string | number>) => string;
   const labelOf = (itemKey: string) => template.items.find(({ key }) => key === itemKey)!.label[language];
   const named = (name: string) => page.getByRole('button', { name }).first();
   const tap = (key: MessageKey) => phone.button(key).last().click();

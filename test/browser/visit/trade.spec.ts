@@ -222,3 +222,27 @@ test('parts and a signature taken offline go into the report and to the ERP', as
   await (await gateway.signIn(team.supervisor.employeeCode)).save(entriesFor(taskId).approve({ after }));
   await expect.poll(() => templatesTo(gateway, team.client.whatsappNumber)).toContain('task_report');
 });
+
+test('"Back in service" asks about an elevator that an earlier task stopped, and then restarts it', async ({
+  gateway,
+  team,
+  openVisit,
+}) => {
+  const earlier = await team.addTask({ assigneeId: team.colleague.id });
+  const colleague = await gateway.signIn(team.colleague.employeeCode);
+  await colleague.save(
+    entriesFor(earlier.id).record('serviceState', { elevatorId: team.liftA.id, outOfService: true }),
+  );
+  const { phone, erpHas } = await openVisit({ visitType: 'emergency' });
+  await phone.tap('step.acknowledge');
+  await phone.arrive();
+  await phone.tap('moment.restoredAt');
+  await phone.tap('emergency.staysStopped');
+  await phone.tap('moment.restoredAt');
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Back in service' }).click();
+  await erpHas({
+    outOfServiceIds: [],
+    serviceStates: [{ outOfService: false }],
+    milestones: [{ kind: 'acknowledged' }, { kind: 'restored' }],
+  });
+});

@@ -1,3 +1,4 @@
+import { awaitsAcknowledgement, emergencyTimes } from '@emt/domain';
 import { expect, test } from 'vitest';
 import { dayMs, minuteMs } from '../../../../test/support/clock';
 import { entriesFor } from '../../../../test/support/entries';
@@ -110,3 +111,30 @@ test('a routine task that becomes an emergency calls its assignee', async () => 
   await after(0);
   expect(told(task)).toEqual([called(crew.technician)]);
 });
+
+test.each(['upgraded', 'revived', 'handed back'])(
+  'what came before an emergency was %s does not acknowledge it',
+  async (how) => {
+    const crew = await createCrew(gateway);
+    const task = await crew.addTask(emergency);
+    const entries = entriesFor(task.id, gateway.now);
+    await after(0);
+    const arrival = entries.checkIn();
+    await crew.phone.save(entries.record('milestone', { kind: 'acknowledged' }), arrival);
+    const detour = { upgraded: { visitType: 'routine' }, revived: { cancelled: true } }[how];
+    await gateway.erp.save('tasks', { ...task, ...(detour ?? { assigneeId: crew.colleague.id }) });
+    clock.advance(minuteMs);
+    await gateway.erp.save('tasks', task);
+    expect(emergencyTimes(await gateway.erp.task(task.id))).toMatchObject(
+      detour
+        ? { reportedAt: gateway.now(), arrivedAt: null }
+        : { reportedAt: task.scheduledAt, arrivedAt: arrival.payload.arriveAt },
+    );
+
+    await after(0);
+    await after(5 * minuteMs);
+    expect(told(task).slice(1)).toEqual([called(crew.technician), escalated(crew.supervisor)]);
+    await crew.phone.save(entries.record('milestone', { kind: 'acknowledged', at: '2020-01-01T00:00:00Z' }));
+    expect(awaitsAcknowledgement(await gateway.erp.task(task.id))).toBe(false);
+  },
+);

@@ -108,3 +108,25 @@ test('whatever else Meta posts is accepted, and hides no status beside it', asyn
   expect((await delivery()).state).toBe('delivered');
   expect((await postSigned('{')).status).toBe(422);
 });
+
+test('a passing failure is retried three times, once each however often it is reported', async () => {
+  const { crew, task, message, delivery } = await sendToClient();
+  const sent = () => about(task, message.to);
+  const failAll = () =>
+    postStatuses(
+      gateway.url,
+      secret,
+      sent().map((each) => ({ message: each, status: 'failed', code: 131016 })),
+    );
+  for (const [retries, delayMs] of [5000, 30_000, 5 * minuteMs].entries()) {
+    await Promise.all([failAll(), failAll()]);
+    await after(delayMs - 1);
+    await failAll();
+    expect([sent().length, await crew.alertStatesOf(task)]).toEqual([retries + 1, ['pending']]);
+    await after(1);
+    expect(sent()).toHaveLength(retries + 2);
+  }
+  await failAll();
+  await after(60 * minuteMs);
+  expect([sent().length, (await delivery()).failure?.cause]).toEqual([4, 'meta_down']);
+});

@@ -49,3 +49,11 @@ it('answers 404 for what does not exist', async () => {
   ]);
   expect(replies.map(({ body }) => body.code)).toEqual(replies.map(() => 'not_found'));
 });
+
+it('takes a pushed password for as long as the person has none', async () => {
+  const person = { id: 'newcomer', employeeCode: 'N1', name: 'Nasser', role: 'technician', active: true };
+  for (const password of [false, 'the first password', 'the second password'])
+    await gateway.erp.save('employees', { ...person, password });
+  expect((await gateway.login('N1', 'phone', 'the second password')).status).toBe(401);
+  expect((await gateway.login('N1', 'phone', 'the first password')).status).toBe(200);
+});

@@ -1,9 +1,10 @@
-import { errorSchema, refuse } from '@emt/domain';
+import { refuse } from '@emt/domain';
 import { gzipSync, strToU8 } from 'fflate';
 import * as z from 'zod';
 import type { Result } from '../api';
 import type { Ports } from '../ports';
 import { fail, failureOf } from '../result';
+import { errorReply } from './replies';
 
 interface Body {
   bytes: Uint8Array<ArrayBuffer>;
@@ -76,7 +77,7 @@ export async function request<Value>(
       signal: controller.signal,
     });
     if (response.status === 200) return { ok: true, value: await read(response) };
-    const error = errorSchema.safeParse(await response.json().catch(() => null)).data;
+    const error = errorReply.safeParse(await response.json().catch(() => null)).data;
     if (error && refuse(error.reason).status === response.status) return failureOf(error);
     return fail(response.status === 413 ? 'too_large' : 'unreachable');
   }

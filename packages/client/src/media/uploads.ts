@@ -23,6 +23,8 @@ const hopeless: readonly FailureReason[] = [
   'file_too_large',
   'video_too_long',
 ];
+export const isHopeless = (reason: FailureReason): boolean => hopeless.includes(reason);
+
 /** No other file would fare better, so the whole queue waits. */
 const general: readonly FailureReason[] = [
   'unreachable',
@@ -37,6 +39,7 @@ export interface Uploader extends Loop {
   states: () => ReadonlyMap<string, Upload>;
   isBusy: () => boolean;
   retry: (mediaId: string) => Promise<void>;
+  discard: (mediaId: string) => Promise<void>;
 }
 
 interface Surroundings {
@@ -113,7 +116,7 @@ export function createUploader(ports: Ports, around: Surroundings): Uploader {
     const result = await orNotSaved(ports, () => sendPiece(file, signal));
     if (result.ok && !result.value) return done;
     if (!result.ok && general.includes(result.reason)) return result;
-    if (!result.ok && !hopeless.includes(result.reason)) {
+    if (!result.ok && !isHopeless(result.reason)) {
       transfers.set(file.id, { receivedBytes: receivedBytes(file), failure: result.reason });
       retries.postpone(file.id);
       return done;
@@ -182,6 +185,12 @@ export function createUploader(ports: Ports, around: Surroundings): Uploader {
     },
     states: () => states(store.all('uploads'), store.all('keptFiles'), around.videosMayGo(), revision),
     isBusy: () => activeId !== null,
+    async discard(id) {
+      const file = store.get('uploads', id);
+      if (!file?.failure) return;
+      await store.commit((writes) => writes.remove('uploads', id));
+      await files.remove(pathOf(folder, file));
+    },
     async retry(id) {
       await store.commit((writes) => {
         const file = store.get('uploads', id);

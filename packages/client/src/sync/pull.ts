@@ -1,5 +1,6 @@
-import { actionOf, syncReplySchema, type SyncReply, type TaskNotification } from '@emt/domain';
+import { actionOf, type SyncReply, type TaskNotification } from '@emt/domain';
 import type { Result, TaskStub } from '../api';
+import { syncReply } from '../gateway/replies';
 import { readJson, route, transferTimeoutMs, type Send } from '../gateway/request';
 import { keepFile } from '../store/copies';
 import {
@@ -7,7 +8,6 @@ import {
   progressOf,
   setProgress,
   taskIdOf,
-  unsentEntries,
   type Queued,
   type WorkStore,
   type WorkWrites,
@@ -20,8 +20,7 @@ export function fetchPage(store: WorkStore, send: Send, signal: AbortSignal): Pr
   const { cursor } = progressOf(store);
   return send({
     path: cursor === null ? '/sync' : route`/sync?since=${cursor}`,
-    headers: { 'X-Unsent': String(unsentEntries(store) + store.count('uploads')) },
-    read: readJson(syncReplySchema),
+    read: readJson(syncReply),
     timeoutMs: transferTimeoutMs,
     signal,
   });

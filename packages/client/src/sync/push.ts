@@ -1,10 +1,11 @@
-import { limits, outboxReplySchema, type EntryResult, type Refusal } from '@emt/domain';
-import type { Result } from '../api';
+import { limits, type EntryResult, type Refusal } from '@emt/domain';
+import type { Failure, Result } from '../api';
+import { outboxReply } from '../gateway/replies';
 import { compressed, jsonBody, readJson, type Send } from '../gateway/request';
 import type { Clock } from '../ports';
 import { done, fail, failureOf } from '../result';
 import { enterEpoch, forgetEntry, keepEntries } from '../store/copies';
-import { progressOf, taskIdOf, type Queued, type WorkStore } from '../store/tables';
+import { isUnsent, progressOf, taskIdOf, type Queued, type WorkStore } from '../store/tables';
 import { createRetries } from './backoff';
 import { createPortion } from './portion';
 
@@ -13,6 +14,8 @@ export interface Pusher {
   push: (signal: AbortSignal) => Promise<Result>;
   /** The task has changed, so what its resent entries were waiting for may have come. */
   reconsider: (taskId: string) => void;
+  /** Why an entry that is still queued was set aside, if one was. A push goes on without it, and succeeds. */
+  failure: () => Failure | undefined;
   reset: () => void;
 }
 
@@ -39,6 +42,7 @@ export function createPusher(store: WorkStore, send: Send, clock: Clock, onDue: 
   const setAside = createRetries(clock, onDue);
   /** By task: its resent entries wait, unless newer work has to follow them. */
   const early = createRetries(clock, onDue);
+  const failuresByEntry = new Map<string, Failure>();
 
   function dueEntries(): Queued[][] {
     const fresh = store.all('outbox');
@@ -94,7 +98,7 @@ export function createPusher(store: WorkStore, send: Send, clock: Clock, onDue: 
     const sentAt = new Date(clock.nowMs()).toISOString();
     const body = compressed(jsonBody({ sentAt, epoch, entries: batch.map(({ entry }) => entry) }));
     const reply = await portion.measure(batch.length, () =>
-      send({ path: '/outbox', body, read: readJson(outboxReplySchema), signal }),
+      send({ path: '/outbox', body, read: readJson(outboxReply), signal }),
     );
     if (!reply.ok) return reply;
     const { results } = reply.value;
@@ -122,7 +126,10 @@ export function createPusher(store: WorkStore, send: Send, clock: Clock, onDue: 
         if (result.ok) queue = queue.slice(batch.length);
         else if (result.reason !== 'too_large' && result.reason !== 'internal') return result;
         // The batches have shrunk down to the one entry that is at fault.
-        else if (batch.length === 1) setAside.postpone(taskIdOf(batch[0]));
+        else if (batch.length === 1) {
+          setAside.postpone(taskIdOf(batch[0]));
+          failuresByEntry.set(batch[0].entry.id, result);
+        }
       }
     }
     return done;
@@ -130,6 +137,7 @@ export function createPusher(store: WorkStore, send: Send, clock: Clock, onDue: 
 
   return {
     push,
+    failure: () => [...failuresByEntry].find(([id]) => isUnsent(store, id))?.[1],
     reconsider(taskId) {
       if (!early.isWaiting(taskId)) return;
       early.forget(taskId);

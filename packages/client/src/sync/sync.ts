@@ -1,5 +1,5 @@
 import type { Employee, SyncReply, TaskNotification } from '@emt/domain';
-import type { Result, SyncStatus } from '../api';
+import type { Failure, Result, SyncStatus } from '../api';
 import type { Send } from '../gateway/request';
 import type { Ports } from '../ports';
 import { attempt, done, fail, orNotSaved } from '../result';
@@ -24,6 +24,7 @@ export interface Account {
 
 export interface Sync extends Loop {
   state: () => SyncStatus['state'];
+  failure: () => Failure | undefined;
   syncedAtMs: () => number | null;
 }
 
@@ -39,6 +40,7 @@ export function createSync(ports: Ports, storage: Storage, account: Account, lis
   const { store } = storage;
   let state: SyncStatus['state'] = 'idle';
   let syncedAtMs = progressOf(store).syncedAtMs;
+  let failure: Failure | undefined;
   let tidiedAtMs = -Infinity;
 
   function show(next: SyncStatus['state']): void {
@@ -86,7 +88,10 @@ export function createSync(ports: Ports, storage: Storage, account: Account, lis
     if (!expired && state === 'idle' && (syncedAtMs === null || store.count('outbox') > 0)) show('syncing');
     const result = await orNotSaved(ports, () => (expired ? knock(signal) : exchange(signal)));
     const unanswered = !result.ok && (result.reason === 'unreachable' || result.reason === 'unavailable');
-    if (!signal.aborted) show(unanswered ? 'offline' : 'idle');
+    if (!signal.aborted) {
+      failure = result.ok ? undefined : result;
+      show(unanswered ? 'offline' : 'idle');
+    }
     // Only a gateway that has just shown itself not to be restored can do without the copies.
     if (result.ok && Math.abs(clock.nowMs() - tidiedAtMs) >= tidyEveryMs) {
       tidiedAtMs = clock.nowMs();
@@ -109,6 +114,7 @@ export function createSync(ports: Ports, storage: Storage, account: Account, lis
       pusher.reset();
     },
     state: () => state,
+    failure: () => failure ?? pusher.failure(),
     syncedAtMs: () => syncedAtMs,
   };
 }

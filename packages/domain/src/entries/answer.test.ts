@@ -81,3 +81,21 @@ test("an earlier task's finding stays open until it is marked fixed, once", () =
   task.as(tariq).remove('repair', task.file.repairs[0].id);
   expect(openFindings(task.file)).toEqual([finding]);
 });
+
+test.each([
+  [[1], 1],
+  [[7], 0],
+  [[null, 7], 0],
+  [[7, 3], 1],
+])('a reading of 3 that is fixed and then read as %j leaves %i open', (readings, open) => {
+  const task = newTask();
+  const technician = task.as(tariq);
+  technician.answer('lining', 3);
+  technician.send('repair', { findingId: task.file.findings[0].id });
+  for (const value of readings) {
+    if (value === null) technician.remove('answer', newId(), { elevatorId: 'A', itemKey: 'lining' });
+    else technician.answer('lining', value);
+  }
+  const { findings, repairs } = task.file;
+  expect([findings.length, openFindings(task.file).length, repairs.length]).toEqual([1, open, 1 - open]);
+});

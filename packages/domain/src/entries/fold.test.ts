@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { at, newId, newTask, salma, tariq, unni } from '../../test/task';
+import { at, minutesLater, newId, newTask, salma, submittedTask, tariq, unni } from '../../test/task';
 import {
   apply,
   buildReport,
@@ -81,3 +81,46 @@ test('apply touches no input, is idempotent, names every change, and never alter
   });
   fc.assert(property, { seed: 1, numRuns: 80 });
 });
+
+const danger = { elevatorId: 'A', component: 'brake', severity: 'unsafe' };
+
+test.each([
+  ['reassigned', { assigneeId: unni.id, formerAssigneeIds: [tariq.id] }],
+  ['cancelled', { cancelled: true, formerAssigneeIds: [unni.id] }],
+])("on a %s task people delete their own records, and nobody else's", (reason, change) => {
+  const task = newTask(change);
+  for (const person of [tariq, unni, tariq]) task.as(person).send('finding', danger);
+  const [mine, theirs, fixed] = task.file.findings;
+  task.as(unni).send('repair', { findingId: fixed.id });
+  const verdicts = [mine, theirs, fixed].map(({ id }) => task.as(tariq).remove('finding', id));
+  expect([verdicts, task.file.findings]).toEqual([
+    ['ok', reason, reason],
+    [theirs, fixed],
+  ]);
+});
+
+test('what stands beside a frozen report can be deleted, and what is in it cannot', () => {
+  const task = submittedTask();
+  const submitted = task.file;
+  const technician = task.as(tariq);
+  const clear = () => technician.remove('answer', newId(), { elevatorId: 'A', itemKey: 'lining' });
+  technician.send('finding', danger);
+  technician.answer('lining', 2);
+  expect(technician.remove('finding', task.file.findings[0].id)).toBe('ok');
+  expect([clear(), clear()]).toEqual(['ok', 'report_frozen']);
+  expect(task.file).toEqual(submitted);
+});
+
+test.each([
+  [-300, 0],
+  [-3600, 60],
+  [3600, -60],
+  [-86_400, 90],
+])(
+  'a status change from a clock that is %i s ahead is moved by %i minutes, and never into the future',
+  (clockSkewS, minutes) => {
+    const task = submittedTask();
+    task.as(salma, { clockSkewS, arrivedMs: Date.parse(minutesLater(90)) }).moveTo('completed');
+    expect(buildReport(task.file, company).approval?.at).toBe(minutesLater(minutes));
+  },
+);

@@ -44,16 +44,17 @@ test.each([
   expect(newTask().as(tariq).capture('before', capture)).toBe(verdict);
 });
 
-test("only the assignee deletes, anyone's item, and only before submitting", () => {
+test("only the assignee deletes another's item, and only before submitting", () => {
   const task = newTask();
   task.as(tariq).capture('before');
   task.reassign(unni);
+  task.as(unni).capture('before');
   const { id } = task.file.media[0];
-  expect([task.as(tariq).remove('media', id), task.as(unni).remove('media', id)]).toEqual([
-    'reassigned',
-    'ok',
-  ]);
-  expect(task.file.media).toEqual([]);
+  expect([
+    task.as(tariq).remove('media', task.file.media.at(-1).id),
+    task.as(unni).remove('media', id),
+  ]).toEqual(['reassigned', 'ok']);
+  expect(task.file.media).toMatchObject([{ by: unni.id }]);
   const submitted = submittedTask();
   expect(submitted.as(tariq).remove('media', submitted.file.media[0].id)).toBe('report_frozen');
 });

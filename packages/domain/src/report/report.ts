@@ -26,6 +26,9 @@ export interface ReportFinding extends Pick<
   fixedAt: string | null;
 }
 
+/** An earlier report told of it in full, so this one only names it. */
+export const isStillOpen = ({ earlier, fixedAt }: ReportFinding): boolean => earlier && fixedAt === null;
+
 export interface ReportElevator {
   id: string;
   label: string;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { minutesLater, newTask, submittedTask, tariq } from '../../test/task';
+import { minutesLater, newTask, salma, submittedTask, tariq } from '../../test/task';
 import { exceptionsOf } from './exceptions';
 
 test('an ordinary visit is clean', () => {
@@ -26,4 +26,13 @@ test.each([
   task.receiveFiles();
   cause(task);
   expect(exceptionsOf(task.file)).toEqual([exception]);
+});
+
+test('an elevator added after submission is an exception until the task is returned, and one taken off is none', () => {
+  const task = submittedTask();
+  expect(exceptionsOf({ ...task.file, elevatorIds: [] })).toEqual([]);
+  task.edit({ elevatorIds: ['A', 'B'] });
+  expect(exceptionsOf(task.file)).toEqual(['elevator_added']);
+  task.as(salma).moveTo('in_progress', { note: 'Lift B too' });
+  expect(exceptionsOf(task.file)).toEqual(['resubmitted']);
 });

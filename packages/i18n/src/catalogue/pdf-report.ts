@@ -48,12 +48,6 @@ export const pdfReport = {
     bn: 'জরুরি সাড়া',
     ml: 'അടിയന്തര പ്രതികരണം',
   },
-  'pdfReport.after': {
-    en: 'after {{duration}}',
-    ar: '{{duration}} من البلاغ',
-    bn: '{{duration}} পরে',
-    ml: '{{duration}} കഴിഞ്ഞ്',
-  },
   'pdfReport.findings': { en: 'Findings', ar: 'الملاحظات الفنية', bn: 'ত্রুটি', ml: 'തകരാറുകൾ' },
   'pdfReport.attendance': {
     en: 'Attendance',

@@ -53,14 +53,6 @@ export const pdf = {
     bn: 'বন্ধ রাখা হয়েছে',
     ml: 'പ്രവർത്തനം നിർത്തിവച്ചു',
   },
-  'pdf.between': {
-    en: '{{min}} to {{max}}',
-    ar: 'من {{min}} إلى {{max}}',
-    bn: '{{min}} থেকে {{max}}',
-    ml: '{{min}} മുതൽ {{max}} വരെ',
-  },
-  'pdf.atLeast': { en: '{{min}} or more', ar: '{{min}} فأكثر', bn: 'কমপক্ষে {{min}}', ml: 'കുറഞ്ഞത് {{min}}' },
-  'pdf.atMost': { en: 'up to {{max}}', ar: 'حتى {{max}}', bn: 'সর্বোচ্চ {{max}}', ml: 'പരമാവധി {{max}}' },
   'pdf.scanFirst': {
     en: 'Technician: scan before starting work',
     ar: 'للفني: امسح الرمز قبل بدء العمل',

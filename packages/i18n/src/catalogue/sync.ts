@@ -100,4 +100,16 @@ export const sync = {
   },
   'entity.part': { en: 'Part used', ar: 'قطعة غيار مستخدمة', bn: 'ব্যবহৃত যন্ত্রাংশ', ml: 'ഉപയോഗിച്ച പാർട്ട്' },
   'entity.signature': { en: 'Signature', ar: 'توقيع', bn: 'স্বাক্ষর', ml: 'ഒപ്പ്' },
+  'attention.giveUp': {
+    en: 'Delete this file?',
+    ar: 'هل تريد حذف هذا الملف؟',
+    bn: 'এই ফাইলটি মুছবেন?',
+    ml: 'ഈ ഫയൽ നീക്കണോ?',
+  },
+  'attention.giveUpDetail': {
+    en: 'It cannot be sent, so the report will go without it.',
+    ar: 'يتعذّر إرساله، لذا سيصدر التقرير من دونه.',
+    bn: 'এটি পাঠানো যাচ্ছে না, তাই রিপোর্টে এটি থাকবে না।',
+    ml: 'ഇത് അയയ്ക്കാൻ കഴിയാത്തതിനാൽ റിപ്പോർട്ടിൽ ഉണ്ടാകില്ല.',
+  },
 } as const satisfies Messages;

@@ -87,7 +87,7 @@ it('lets less and less change as the work goes on, and always takes the same tas
   );
 
   const { entries } = await submitVisit(gateway, phone, task);
-  expect(await verdictOn({ ...task, ...elsewhere })).toMatch(/^clientId: .*awaits approval/);
+  expect(await verdictOn({ ...task, ...elsewhere })).toMatch(/^clientId: .*has evidence/);
 
   await (await gateway.signIn(team.supervisor.employeeCode)).save(entries.approve());
   const approved = await gateway.erp.task(task.id);
@@ -123,4 +123,19 @@ it("refuses a supervisor's own task until another supervisor could approve it", 
   expect(await verdictOn(task)).toMatch(/^assigneeId: Nobody could approve/);
   await gateway.erp.save('employees', peer);
   expect(await verdictOn(task)).toBe('ok');
+});
+
+it('moves a task to another client only until it has any evidence', async () => {
+  const [untouched, held] = [await team.addTask(), await team.addTask()];
+  await phone.save(entriesFor(held.id).record('hold', { reason: 'site_locked' }));
+  expect(await verdictOn({ ...untouched, ...elsewhere })).toBe('ok');
+  expect(await verdictOn({ ...held, ...elsewhere })).toMatch(/^clientId: .*has evidence/);
+});
+
+it('takes a cancellation that names no assignee, and keeps the one it had', async () => {
+  const task = await team.addTask();
+  const cancellation = { ...task, assigneeId: false, cancelled: true };
+  await gateway.erp.save('tasks', [cancellation, { ...cancellation, id: 'never assigned' }]);
+  await gateway.erp.save('tasks', cancellation);
+  expect(await gateway.erp.task(task.id)).toMatchObject({ ...task, cancelled: true, version: 2 });
 });

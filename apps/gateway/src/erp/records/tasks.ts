@@ -17,7 +17,7 @@ const fields = z.object({
   id: field.id,
   clientId: field.reference,
   elevatorIds: field.ids(erpLimits.elevatorsPerTask),
-  assigneeId: field.optional(field.reference).describe('Required, except in a cancellation.'),
+  assigneeId: field.nullable(field.reference).describe('May be empty only in a cancellation.'),
   visitType: field.oneOf(visitTypes),
   scheduledAt: field.time,
   reportedAt: field
@@ -28,7 +28,7 @@ const fields = z.object({
   notes: field.description(limits.noteChars),
 });
 
-const schema = fields.refine(({ assigneeId, cancelled }) => cancelled || assigneeId !== undefined, {
+const schema = fields.refine(({ assigneeId, cancelled }) => cancelled || assigneeId !== null, {
   path: ['assigneeId'],
   error: 'Is required',
 });

@@ -145,6 +145,11 @@
   }
 }
 
+#if data.stillOpen.items != () {
+  section(data.stillOpen.title)
+  for item in data.stillOpen.items { finding(item, elevator: item.elevator) }
+}
+
 #listing(data.parts)
 #listing(data.attendance)
 #listing(data.elevators)

@@ -1,4 +1,5 @@
 import { severities } from '@emt/domain';
+import { answerText } from '@emt/i18n';
 import type { LogbookJob } from '../job';
 import type { LayoutData } from './typesetter';
 import type { Wording } from './wording';
@@ -10,10 +11,11 @@ const urgency = ({ fixedAt, severity }: Finding): number => (fixedAt ? -1 : seve
 /** Orders the gravest first and the fixed last. */
 export const byUrgency = (a: Finding, b: Finding): number => urgency(b) - urgency(a);
 
-export function findingData(finding: Finding, { t, format, label, answer }: Wording): LayoutData {
+export function findingData(finding: Finding, wording: Wording): LayoutData {
+  const { t, format, label } = wording;
   return {
     title: finding.answer ? label(finding.answer.label) : t(`component.${finding.component ?? 'other'}`),
-    value: finding.answer && answer(finding.answer, finding.answer.value),
+    value: finding.answer && answerText(finding.answer, finding.answer.value, wording),
     severity: finding.severity,
     severityWord: t(`severity.${finding.severity}`),
     note: finding.note,

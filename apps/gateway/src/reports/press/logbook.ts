@@ -1,4 +1,5 @@
 import { isHealthy, type ChecklistItem, type PastVisit } from '@emt/domain';
+import { answerText, rangeText } from '@emt/i18n';
 import type { LogbookJob } from '../job';
 import { byUrgency, findingData } from './findings';
 import type { LayoutData } from './typesetter';
@@ -24,7 +25,8 @@ function seriesOf({ visits, items }: LogbookJob): Series[] {
   return [...series.values()].filter(({ values }) => values.size > 0);
 }
 
-function readings(job: LogbookJob, { t, format, label, answer, healthyRange }: Wording): LayoutData {
+function readings(job: LogbookJob, wording: Wording): LayoutData {
+  const { t, format, label } = wording;
   return {
     title: t('pdfLogbook.readings'),
     trends: t('pdfLogbook.trends'),
@@ -33,7 +35,7 @@ function readings(job: LogbookJob, { t, format, label, answer, healthyRange }: W
     dates: job.visits.map(({ at }) => format.date(at)),
     series: seriesOf(job).map(({ item, values }) => ({
       label: label(item.label),
-      range: healthyRange(item),
+      range: rangeText(item, [item.okMin, item.okMax], wording),
       limits: [item.okMin, item.okMax].filter((limit) => limit !== undefined),
       cells: job.visits.map((visit) => {
         const value = values.get(visit);
@@ -41,7 +43,7 @@ function readings(job: LogbookJob, { t, format, label, answer, healthyRange }: W
         return {
           value,
           atMs: Date.parse(visit.at),
-          text: answer(item, value),
+          text: answerText(item, value, wording),
           healthy: isHealthy(item, value),
         };
       }),

@@ -1,4 +1,5 @@
 import {
+  isStillOpen,
   signatureBox,
   signaturePath,
   type EmergencyTimes,
@@ -7,13 +8,12 @@ import {
   type ReportMedia,
   type ReportStop,
 } from '@emt/domain';
+import { durationText, momentsOf } from '@emt/i18n';
 import type { ReportJob } from '../job';
 import { checklistData } from './checklist';
 import { byUrgency, findingData } from './findings';
 import type { LayoutData, Photos } from './typesetter';
 import type { Wording } from './wording';
-
-const moments = ['reportedAt', 'acknowledgedAt', 'arrivedAt', 'releasedAt', 'restoredAt'] as const;
 
 const labelOf = ({ elevators }: Report, elevatorId: string | null): string =>
   elevators.find(({ id }) => id === elevatorId)?.label ?? '';
@@ -38,24 +38,21 @@ function verdicts({ elevators, visits }: Report, { t, format }: Wording): Layout
   return [{ tone: 'good', label: t('pdfReport.noFindings'), values: [] }];
 }
 
-function emergency(times: EmergencyTimes, { t, format, duration }: Wording): LayoutData {
+function emergency(times: EmergencyTimes, wording: Wording): LayoutData {
+  const { t, format } = wording;
   return {
     title: t('pdfReport.emergency'),
-    moments: moments.flatMap((moment) => {
-      const at = times[moment];
-      if (at === null) return [];
-      const elapsed = moment === 'reportedAt' ? null : duration(times.reportedAt, at);
-      return {
-        label: t(`moment.${moment}`),
-        time: format.time(at),
-        detail: elapsed ? t('pdfReport.after', { duration: elapsed }) : format.date(at),
-      };
-    }),
+    moments: momentsOf(times, wording).map(({ label, at, after }) => ({
+      label,
+      time: format.time(at),
+      detail: after ?? format.date(at),
+    })),
   };
 }
 
 /** The sections that are plain tables. A cell that is a pair has a second, quieter line. */
-function listings(report: Report, { t, format, duration }: Wording): LayoutData {
+function listings(report: Report, wording: Wording): LayoutData {
+  const { t, format } = wording;
   const stop = ({ at, position }: ReportStop) => [
     format.dateTime(at),
     position && format.coordinates(position),
@@ -68,7 +65,7 @@ function listings(report: Report, { t, format, duration }: Wording): LayoutData 
         technicianName,
         stop(arrival),
         departure && stop(departure),
-        departure && duration(arrival.at, departure.at),
+        departure && durationText(arrival.at, departure.at, wording),
       ]),
     },
     elevators: {
@@ -106,7 +103,7 @@ function listings(report: Report, { t, format, duration }: Wording): LayoutData 
   };
 }
 
-/** The sections that hold photos. */
+/** The sections of findings and photos. */
 function evidence(report: Report, wording: Wording, photos: Photos): LayoutData {
   const { t, format } = wording;
   const photo = ({ id, phase, sha256, capturedAt, elevatorId }: ReportMedia) => ({
@@ -118,12 +115,21 @@ function evidence(report: Report, wording: Wording, photos: Photos): LayoutData 
     time: format.dateTime(capturedAt),
   });
   const work = report.media.filter(({ kind, phase }) => kind === 'photo' && phase !== 'finding');
+  const findings = report.elevators
+    .flatMap(({ label, findings }) => findings.map((finding) => ({ ...finding, label })))
+    .sort(byUrgency);
   return {
+    stillOpen: {
+      title: t('findings.stillOpen'),
+      items: findings.filter(isStillOpen).map((finding) => ({
+        ...findingData({ ...finding, note: '', partNeeded: '' }, wording),
+        elevator: finding.label,
+      })),
+    },
     findings: {
       title: t('pdfReport.findings'),
-      items: report.elevators
-        .flatMap(({ label, findings }) => findings.map((finding) => ({ ...finding, label })))
-        .sort(byUrgency)
+      items: findings
+        .filter((finding) => !isStillOpen(finding))
         .map((finding) => ({
           ...findingData(finding, wording),
           elevator: finding.label,

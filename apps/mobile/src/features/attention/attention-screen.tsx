@@ -1,10 +1,11 @@
-import type { Entry } from '@emt/domain';
+import { isHopeless } from '@emt/client';
+import { checkEditable, type Entry } from '@emt/domain';
+import { answerText } from '@emt/i18n';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactNode } from 'react';
-import { Banner, Button, EmptyState, Inline, List, Row, Screen, Stack, Text } from '../../design';
+import { Banner, Button, EmptyState, Inline, List, Row, Screen, Stack, Text, useConfirm } from '../../design';
 import { describeFailure, useClient, useCommand, useLanguage, useLive, type Wording } from '../../hooks';
 import { useOpenTask } from '../../navigation/open-task';
-import { answerText } from '../checklist/wording';
 import { idOf } from '../tasks/task-files';
 import { useProblems, type Problem } from './problems';
 
@@ -23,9 +24,18 @@ function ProblemRow({ id, taskId, clientName, at, reason, entry }: Problem): Rea
   const { t, format } = wording;
   const openTask = useOpenTask();
   const { run } = useCommand();
-  const onPhone = useLive(client.task(taskId)) !== undefined;
+  const confirm = useConfirm();
+  const view = useLive(client.task(taskId));
   const record = t(`entity.${entry?.entity ?? 'media'}`);
   const content = entry && contentOf(entry, wording);
+
+  /** A submitted report keeps the record, so then only the phone lets go. */
+  async function giveUpFile(): Promise<void> {
+    const question = { title: t('attention.giveUp'), message: t('attention.giveUpDetail') };
+    if (!(await confirm({ ...question, confirmLabel: t('common.delete'), tone: 'danger' }))) return;
+    const editable = view && !checkEditable(view.file, view.actor);
+    await run(() => (editable ? client.work.remove(taskId, 'media', id) : client.discardUpload(id)));
+  }
 
   return (
     <Row
@@ -36,12 +46,13 @@ function ProblemRow({ id, taskId, clientName, at, reason, entry }: Problem): Rea
         {content ? <Text selectable>{content}</Text> : null}
         <Banner tone="caution" {...describeFailure(t, reason)} />
         <Inline wrap>
-          {onPhone && <Button grow label={t('attention.open')} onPress={() => openTask(taskId)} />}
+          {view && <Button grow label={t('attention.open')} onPress={() => openTask(taskId)} />}
           {entry ? (
             <Button grow label={t('common.dismiss')} onPress={() => run(() => client.dismissRefused(id))} />
           ) : (
             <Button grow label={t('common.retry')} onPress={() => run(() => client.retryUpload(id))} />
           )}
+          {!entry && isHopeless(reason) && <Button grow label={t('common.delete')} onPress={giveUpFile} />}
         </Inline>
       </Stack>
     </Row>

@@ -1,4 +1,5 @@
 import { latinDigits, parseDecimal, readAnswer } from '@emt/domain';
+import { answerText, rangeText } from '@emt/i18n';
 import Diff from 'lucide-react-native/icons/diff';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
@@ -7,7 +8,6 @@ import { describeFailure, useLanguage } from '../../hooks';
 import { AutosavedField, useAutosave } from '../visit/autosave';
 import type { AnswerProps } from './answer-props';
 import { Trend } from './trend';
-import { answerText, rangeText } from './wording';
 
 const isBlank = (text: string): boolean => latinDigits(text) === '';
 const holds = (text: string, part: string): boolean => latinDigits(text).includes(latinDigits(part));

@@ -1,4 +1,5 @@
 import { answersOf, isHealthy, labelIn, limits, type AnswerValue, type ChecklistItem } from '@emt/domain';
+import { answerText } from '@emt/i18n';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Choice, Plate, space, Text } from '../../design';
@@ -9,7 +10,6 @@ import { oncePerFile } from '../visit/progress';
 import { useTaskId, useTaskValue } from '../visit/task-scope';
 import type { AnswerProps } from './answer-props';
 import { DecimalAnswer } from './decimal-answer';
-import { answerText } from './wording';
 
 /** It lights only once it is on disk. A second tap clears an optional answer, and leaves a required one be. */
 function TappedAnswer({ item, label, value, readOnly, save }: AnswerProps): ReactNode {

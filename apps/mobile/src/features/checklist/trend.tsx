@@ -1,11 +1,11 @@
 import { earlierReadings, isHealthy, type ChecklistItem } from '@emt/domain';
+import { answerText } from '@emt/i18n';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Inline, size, Stack, Text, useTheme } from '../../design';
 import { useLanguage } from '../../hooks';
 import { useTaskValue } from '../visit/task-scope';
-import { answerText } from './wording';
 
 const [width, height, margin] = [112, 52, 8];
 

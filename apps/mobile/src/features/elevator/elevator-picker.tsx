@@ -9,10 +9,12 @@ interface ElevatorPickerProps {
   value: string | null | undefined;
   onChange: (elevatorId: string) => void;
   error?: string;
+  /** One row however few there are, for a screen that has no room for a form. */
+  compact?: boolean;
 }
 
 /** Asks which elevator, unless the task has only one. */
-export function ElevatorPicker({ value, onChange, error }: ElevatorPickerProps): ReactNode {
+export function ElevatorPicker({ value, onChange, error, compact }: ElevatorPickerProps): ReactNode {
   const { t } = useLanguage();
   const elevators = useTaskValue(({ file }) => subjectOf(file).elevators);
   /** Null while the long list is closed. */
@@ -29,10 +31,11 @@ export function ElevatorPicker({ value, onChange, error }: ElevatorPickerProps):
   };
 
   if (elevators.length === 1 && value === elevators[0]?.id) return null;
-  if (elevators.length < searchedFrom) return <Choice {...choice} error={error} />;
+  const isShort = elevators.length < searchedFrom;
+  if (isShort && !compact) return <Choice {...choice} error={error} />;
   return (
     <Stack gap="xs">
-      <Text strong>{choice.label}</Text>
+      {!compact && <Text strong>{choice.label}</Text>}
       <Rows>
         <Row
           title={elevators.find(({ id }) => id === value)?.label ?? t('elevator.choose')}
@@ -46,7 +49,7 @@ export function ElevatorPicker({ value, onChange, error }: ElevatorPickerProps):
           onClose={close}
           footer={<Button label={t('common.cancel')} onPress={close} />}
         >
-          <SearchField label={t('elevator.search')} value={query} onChangeText={setQuery} />
+          {!isShort && <SearchField label={t('elevator.search')} value={query} onChangeText={setQuery} />}
           {choice.options.length > 0 ? (
             <Choice {...choice} labelHidden />
           ) : (

@@ -1,4 +1,5 @@
 import { earlierReadings, labelIn } from '@emt/domain';
+import { rangeText } from '@emt/i18n';
 import Ban from 'lucide-react-native/icons/ban';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { Button, Row, Rows, Screen, Section, Switch } from '../../design';
 import { useAccount, useClient, useCommand, useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { Trend } from '../checklist/trend';
-import { rangeText } from '../checklist/wording';
 import { ElevatorFindings } from '../findings/elevator-findings';
 import { progressOf } from '../visit/progress';
 import { useEditable, useTaskValue, useWorkBarred } from '../visit/task-scope';

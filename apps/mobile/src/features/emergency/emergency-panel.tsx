@@ -6,9 +6,9 @@ import Siren from 'lucide-react-native/icons/siren';
 import { memo, type ReactNode } from 'react';
 import { Button, Icon, Indicator, Inline, Plate, Stack, Text } from '../../design';
 import { useClient, useCommand, useLanguage, useNowMs } from '../../hooks';
-import { progressOf } from '../visit/progress';
 import { useEditable, useTaskId, useTaskValue, useWorkBarred } from '../visit/task-scope';
 import { Moments } from './moments';
+import { useRestore } from './restore';
 
 const hourMs = 60 * 60 * 1000;
 
@@ -42,10 +42,8 @@ export const EmergencyPanel = memo(function EmergencyPanel(): ReactNode {
   const barred = useWorkBarred();
   const { run } = useCommand();
   const times = useTaskValue(({ file }) => emergencyTimes(file));
-  const stopped = useTaskValue(({ file }) => progressOf(file).elevators.every((each) => each.outOfService));
+  const restore = useRestore();
   const running = editable && times.restoredAt === null;
-  const record = (kind: 'released' | 'restored') => () =>
-    run(() => work.record(taskId, 'milestone', { kind }));
 
   return (
     <Plate tone={running ? 'danger' : undefined}>
@@ -58,15 +56,10 @@ export const EmergencyPanel = memo(function EmergencyPanel(): ReactNode {
               tone="danger"
               icon={DoorOpen}
               label={t('moment.releasedAt')}
-              onPress={record('released')}
+              onPress={() => run(() => work.record(taskId, 'milestone', { kind: 'released' }))}
             />
           )}
-          <Button
-            icon={Power}
-            label={t('moment.restoredAt')}
-            disabledReason={stopped ? t('emergency.outOfService') : null}
-            onPress={record('restored')}
-          />
+          <Button icon={Power} label={t('moment.restoredAt')} onPress={restore} />
         </>
       )}
     </Plate>

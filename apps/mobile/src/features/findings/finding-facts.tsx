@@ -1,12 +1,12 @@
 import { labelIn, type ReportFinding, type ReportMedia, type Severity } from '@emt/domain';
+import { answerText } from '@emt/i18n';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
-import { Badge, Badges, Fact, Row, Stack, Text, type BadgeLook } from '../../design';
-import { useLanguage } from '../../hooks';
-import { answerText } from '../checklist/wording';
+import { Badge, Badges, Fact, Inline, Row, Stack, Text, type BadgeLook } from '../../design';
+import { useLanguage, type Wording } from '../../hooks';
 import { Gallery } from '../media/gallery';
 
 export const severityLooks: Record<Severity, BadgeLook> = {
@@ -23,16 +23,34 @@ interface FindingFactsProps {
   children?: ReactNode;
 }
 
+const titleOf = ({ answer, component }: FindingFactsProps['finding'], { t, language }: Wording): string =>
+  answer ? labelIn(answer.label, language) : t(`component.${component ?? 'other'}`);
+
+/** What earlier tasks left open on one elevator, a line for each. */
+export function StillOpen({ findings }: { findings: readonly ReportFinding[] }): ReactNode {
+  const wording = useLanguage();
+  const { t } = wording;
+  return (
+    <Row title={t('findings.stillOpen')}>
+      <Stack>
+        {findings.map((finding) => (
+          <Inline key={finding.id} wrap>
+            <Badge {...severityLooks[finding.severity]} label={t(`severity.${finding.severity}`)} />
+            <Text>{titleOf(finding, wording)}</Text>
+          </Inline>
+        ))}
+      </Stack>
+    </Row>
+  );
+}
+
 /** One finding, as a row. */
 export function FindingFacts({ finding, fixed, media, children }: FindingFactsProps): ReactNode {
   const wording = useLanguage();
-  const { t, format, language } = wording;
-  const { id, answer, component, severity, note, partNeeded, at } = finding;
+  const { t, format } = wording;
+  const { id, answer, severity, note, partNeeded, at } = finding;
   return (
-    <Row
-      title={answer ? labelIn(answer.label, language) : t(`component.${component ?? 'other'}`)}
-      detail={format.date(at)}
-    >
+    <Row title={titleOf(finding, wording)} detail={format.date(at)}>
       <Stack>
         <Badges>
           <Badge {...severityLooks[severity]} label={t(`severity.${severity}`)} />

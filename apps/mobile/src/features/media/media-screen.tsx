@@ -8,11 +8,13 @@ import {
   type WorkPhase,
 } from '@emt/domain';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Inline, Screen, Segments, size, space, Strip, Text } from '../../design';
 import { describeFailure, useClient, useCommand, useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
+import { ElevatorPicker } from '../elevator/elevator-picker';
+import { currentElevatorId } from '../visit/progress';
 import { useSteps } from '../visit/steps';
 import { useTaskId, useTaskValue, useWorkBarred } from '../visit/task-scope';
 import { useCapture } from './capture';
@@ -27,8 +29,11 @@ function Controls({ phase, media }: { phase: WorkPhase; media: readonly MediaIte
   const taskId = useTaskId();
   const { next } = useSteps();
   const { run } = useCommand();
+  const [chosenId, setChosenId] = useState<string>();
+  const currentId = useTaskValue(({ file }) => currentElevatorId(file));
+  const elevatorId = chosenId ?? currentId;
   const { start, busy, viewfinder } = useCapture((capture) =>
-    run(() => work.addMedia(taskId, capture, { phase })),
+    run(() => work.addMedia(taskId, capture, { phase, elevatorId })),
   );
   const full = checkRoom(media, { phase, findingId: null });
 
@@ -79,6 +84,7 @@ function Controls({ phase, media }: { phase: WorkPhase; media: readonly MediaIte
 
   return (
     <>
+      {!full && <ElevatorPicker compact value={elevatorId} onChange={setChosenId} />}
       {buttons()}
       {viewfinder}
     </>

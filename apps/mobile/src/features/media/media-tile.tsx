@@ -22,7 +22,7 @@ import {
 } from '../../design';
 import { describeFailure, useClient, useCommand, useLanguage, useLive } from '../../hooks';
 import { useRemove } from '../visit/remove';
-import { useEditable } from '../visit/task-scope';
+import { useEditable, useTaskValue } from '../visit/task-scope';
 import { Thumbnail } from './thumbnail';
 
 const uploadLooks: Record<Upload['state'], BadgeLook> = {
@@ -37,11 +37,13 @@ function UploadState({ item }: { item: MediaItem }): ReactNode {
   const client = useClient();
   const { t } = useLanguage();
   const { run, busy } = useCommand();
-  // A file that another phone took has only the state that the gateway reports.
-  const { state, progress, failure } = useLive(client.uploads).get(item.id) ?? { state: item.uploadState };
+  // A file that is not on this phone has only the state that the gateway reports.
+  const upload = useLive(client.uploads).get(item.id);
+  const { state, progress, failure } = upload ?? { state: item.uploadState };
+  const label = t(!upload && state === 'queued' ? 'media.notReceived' : `upload.${state}`);
   return (
     <>
-      <Badge {...uploadLooks[state]} bare={state === 'done'} label={t(`upload.${state}`)} />
+      <Badge {...uploadLooks[state]} bare={state === 'done'} label={label} />
       {state === 'uploading' && <ProgressBar value={progress} label={t('upload.uploading')} />}
       {failure && (
         <>
@@ -78,10 +80,18 @@ export function MediaTile({
   const { t } = useLanguage();
   const editable = useEditable();
   const remove = useRemove('media');
+  const elevator = useTaskValue(({ file }) =>
+    file.elevatorIds.length > 1 ? file.elevators.find(({ id }) => id === item.elevatorId)?.label : undefined,
+  );
   return (
     <Stack gap="xs">
       <Thumbnail item={item} onOpen={onOpen} />
       {editable && <DeleteCorner onPress={() => remove(item.id, t(`media.delete.${item.kind}`))} />}
+      {elevator !== undefined && (
+        <Text variant="caption" strong>
+          {elevator}
+        </Text>
+      )}
       <UploadState item={item} />
     </Stack>
   );

@@ -1,13 +1,21 @@
-import { labelIn, type Report, type ReportElevator, type ReportLine, type ReportMedia } from '@emt/domain';
+import {
+  isStillOpen,
+  labelIn,
+  type Report,
+  type ReportElevator,
+  type ReportLine,
+  type ReportMedia,
+} from '@emt/domain';
+import { answerText } from '@emt/i18n';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Fragment, memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Icon, Inline, Row, Rows, Section, space, Stack, Text, Touchable } from '../../design';
 import { useLanguage } from '../../hooks';
-import { answerText, headingOf } from '../checklist/wording';
+import { headingOf } from '../checklist/wording';
 import { ElevatorBadges } from '../elevator/elevator-badges';
-import { FindingFacts, severityLooks } from '../findings/finding-facts';
+import { FindingFacts, severityLooks, StillOpen } from '../findings/finding-facts';
 import { useGradually } from '../visit/pacing';
 
 const Line = memo(function Line({ item, value, healthy }: ReportLine): ReactNode {
@@ -71,9 +79,12 @@ const ElevatorPlate = memo(function ElevatorPlate({ elevator, media }: ElevatorP
         </Row>
       </Touchable>
       {open && <Lines lines={checklist} />}
-      {findings.map((finding) => (
-        <FindingFacts key={finding.id} finding={finding} fixed={finding.fixedAt !== null} media={media} />
-      ))}
+      {findings
+        .filter((finding) => !isStillOpen(finding))
+        .map((finding) => (
+          <FindingFacts key={finding.id} finding={finding} fixed={finding.fixedAt !== null} media={media} />
+        ))}
+      {findings.some(isStillOpen) && <StillOpen findings={findings.filter(isStillOpen)} />}
     </Rows>
   );
 });

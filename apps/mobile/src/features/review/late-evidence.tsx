@@ -1,8 +1,8 @@
 import { labelIn, nameOf, templateOf, type Entity, type TaskFile } from '@emt/domain';
+import { answerText } from '@emt/i18n';
 import type { ReactNode } from 'react';
 import { Row, Rows, Section, Text } from '../../design';
 import { useLanguage, type Wording } from '../../hooks';
-import { answerText } from '../checklist/wording';
 import { FindingFacts } from '../findings/finding-facts';
 import { Gallery } from '../media/gallery';
 

@@ -6,12 +6,9 @@ import { useSyncNow } from './sync-now';
 /** Holds back an empty state until the first pull is whole: before that, "nothing here" would not be true. */
 export function OnceLoaded({ children }: { children: ReactNode }): ReactNode {
   const { t } = useLanguage();
-  const { loaded, state } = useLive(useClient().sync);
-  const expired = useAccount().state === 'expired';
+  const { loaded, failure } = useLive(useClient().sync);
+  const reason = useAccount().state === 'expired' ? 'session_expired' : failure;
   const { onPress } = useSyncNow();
   if (loaded) return children;
-  if (state !== 'offline' && !expired) return <LoadingState />;
-  return (
-    <ErrorState {...describeFailure(t, expired ? 'session_expired' : 'unreachable')} onRetry={onPress} />
-  );
+  return reason ? <ErrorState {...describeFailure(t, reason)} onRetry={onPress} /> : <LoadingState />;
 }

@@ -2,17 +2,18 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { Strip } from '../../design';
-import { useAccount, useClient, useLanguage, useLiveInView } from '../../hooks';
+import { describeFailure, useAccount, useClient, useLanguage, useLiveInView } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { useProblems } from '../attention/problems';
 
-/** Whatever keeps work from reaching the office: no network, an expired session, refused entries. */
+/** Whatever keeps work from reaching the office: no network, a failing gateway, an expired session, refused entries. */
 export function SyncStrips(): ReactNode {
   const client = useClient();
   const { t } = useLanguage();
   const navigation = useAppNavigation();
   const expired = useAccount().state === 'expired';
-  const offline = useLiveInView(client.sync).state === 'offline';
+  const { state, failure, loaded } = useLiveInView(client.sync);
+  const offline = state === 'offline';
   const count = useProblems().length;
   return (
     <>
@@ -25,6 +26,9 @@ export function SyncStrips(): ReactNode {
         />
       )}
       {offline && !expired && <Strip tone="caution" icon={WifiOff} title={t('sync.offline')} />}
+      {failure && loaded && !offline && !expired && (
+        <Strip tone="caution" title={describeFailure(t, failure).title} />
+      )}
       {count > 0 && (
         <Strip
           tone="caution"

@@ -1,5 +1,5 @@
-import { newTask, salma, submittedTask, tariq } from '../../../../../packages/domain/test/task';
-import { nextStep, nextWork, progressOf } from './progress';
+import { minutesLater, newTask, salma, submittedTask, tariq } from '../../../../../packages/domain/test/task';
+import { currentElevatorId, nextStep, nextWork, progressOf } from './progress';
 
 function startedTask(elevatorIds = ['A']) {
   const task = newTask({ elevatorIds });
@@ -67,4 +67,24 @@ test('an elevator stops counting as unsafe once that finding is fixed', () => {
   ]);
   technician.send('repair', { findingId: task.file.findings[0]?.id });
   expect(progressOf(task.file).elevators).toMatchObject([{ unsafe: false, openFindings: 1 }]);
+});
+
+test('an elevator that only has a finding is neither verified nor counted among those to do', () => {
+  const { task, technician } = startedTask();
+  technician.send('finding', { elevatorId: 'B', component: 'pit', severity: 'advisory' });
+  expect(progressOf(task.file)).toMatchObject({
+    elevators: [{ id: 'A' }],
+    mentioned: [{ id: 'A' }, { id: 'B', verified: false, openFindings: 1 }],
+  });
+  expect(nextWork(task.file)).toEqual({ kind: 'scan' });
+});
+
+test('the elevator being worked on is the only one, or the last that was scanned or answered for', () => {
+  expect(currentElevatorId(startedTask().task.file)).toBe('A');
+  const { task, technician } = startedTask(['A', 'B']);
+  expect(currentElevatorId(task.file)).toBeUndefined();
+  for (const code of ['QR-A', 'QR-B', 'a poster']) technician.scan(code);
+  expect(currentElevatorId(task.file)).toBe('B');
+  technician.answer('alarm', true, 'A', minutesLater(1));
+  expect(currentElevatorId(task.file)).toBe('A');
 });

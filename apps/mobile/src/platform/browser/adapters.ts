@@ -34,7 +34,7 @@ export function createBrowserAdapters({
   gatewayUrl = location.origin,
   fetch = (input, init) => globalThis.fetch(input, init),
   openCamera = openRearCamera,
-}: Surroundings = {}): { ports: Ports; platform: Platform } {
+}: Surroundings = {}): { ports: Omit<Ports, 'reportFault'>; platform: Platform } {
   const { files, secrets, blobAt } = createStorage();
   const notifications = createNotifications();
   registerFonts();

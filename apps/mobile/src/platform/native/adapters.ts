@@ -26,7 +26,7 @@ import { forgetSharedFiles, sharePdf } from './sharing';
 
 const feedback = { success: NotificationFeedbackType.Success, failure: NotificationFeedbackType.Error };
 
-export function createNativeAdapters(): { ports: Ports; platform: Platform } {
+export function createNativeAdapters(): { ports: Omit<Ports, 'reportFault'>; platform: Platform } {
   const { gatewayUrl, mapsOn } = readBuildSettings();
   showNotificationsWhileOpen();
   forgetSharedFiles();
