@@ -4,7 +4,6 @@ import type { TaskUpdate } from '../sync/judge';
 import { announceEmergencies } from './emergencies';
 import { addAlertGauges } from './gauges';
 import { queueNews } from './news';
-import { createQueue } from './queue';
 import { createRunner, type Runner } from './runner';
 import type { SenderNeeds } from './sender';
 
@@ -15,12 +14,11 @@ export interface Alerts extends Runner {
   announceEmergencies: (db: Db, taskIds: readonly string[], now: Date) => Promise<void>;
 }
 
-export function createAlerts(parts: Omit<SenderNeeds, 'enqueue'> & Pick<Context, 'metrics'>): Alerts {
-  const needs = { ...parts, enqueue: createQueue() };
+export function createAlerts(needs: SenderNeeds & Pick<Context, 'metrics'>): Alerts {
   addAlertGauges(needs);
   return {
     ...createRunner(needs),
     queueNews: (db, updates, now) => queueNews(needs, db, updates, now),
-    announceEmergencies: (db, taskIds, now) => announceEmergencies(needs, db, taskIds, now),
+    announceEmergencies,
   };
 }

@@ -6,9 +6,7 @@ import { insertRows, writeTogether } from '../db/statements';
 import { taskFileJsonWithoutHistory } from '../tasks/file-query';
 import { assignees, management, supervisorsOf } from './audiences';
 import type { Alert } from './delivery';
-import { addressed, type Enqueue } from './queue';
-
-type Needs = Pick<Context, 'settings'> & { enqueue: Enqueue };
+import { addressed, enqueue } from './queue';
 
 /** An emergency that is older than this when the gateway first hears of it is history, as in an ERP's first load. */
 const staleAfterMs = 6 * 60 * 60 * 1000;
@@ -40,12 +38,7 @@ async function unacknowledged(db: Db, taskIds: readonly string[]): Promise<TaskF
 }
 
 /** Calls the assignees of emergencies that the caller's transaction has just created, reassigned or revived. */
-export async function announceEmergencies(
-  { enqueue }: Needs,
-  db: Db,
-  taskIds: readonly string[],
-  now: Date,
-): Promise<void> {
+export async function announceEmergencies(db: Db, taskIds: readonly string[], now: Date): Promise<void> {
   const files = (await unacknowledged(db, taskIds)).filter((file) => !isHistory(file, now));
   if (files.length === 0) return;
   const reachable = await assignees(
@@ -66,7 +59,7 @@ export async function announceEmergencies(
 
 /** Alerts supervisors to the emergencies whose time to be acknowledged is up. */
 export async function escalateDue(
-  { database, settings, enqueue }: Needs & Pick<Context, 'database'>,
+  { database, settings }: Pick<Context, 'database' | 'settings'>,
   now: Date,
 ): Promise<void> {
   const due = sql`select task_id from escalations where due_at <= ${now} order by due_at limit ${escalationsAtOnce}`;

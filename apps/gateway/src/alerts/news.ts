@@ -6,7 +6,7 @@ import type { Settings } from '../settings';
 import type { TaskUpdate } from '../sync/judge';
 import { clientAt, management, supervisorsOf } from './audiences';
 import type { Addressee } from './delivery';
-import { addressed, type Enqueue, type NewDelivery } from './queue';
+import { addressed, enqueue, type NewDelivery } from './queue';
 
 function aboutStatus(settings: Settings, { client }: TaskFile, change: StatusChange): NewDelivery[] {
   const facts = { client: client.name, at: change.at, status: change.to };
@@ -44,7 +44,7 @@ const statusChangesIn = (changes: TaskUpdate['changes']): StatusChange[] =>
 
 /** Queues the alerts that a push gives rise to, once its records are written. */
 export async function queueNews(
-  { settings, enqueue }: { settings: Settings; enqueue: Enqueue },
+  { settings }: { settings: Settings },
   db: Db,
   updates: readonly TaskUpdate[],
   now: Date,

@@ -1,19 +1,18 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { workJobs } from './jobs';
 import { createSender, type SenderNeeds } from './sender';
 
-/** Retries, paced messages, escalations and the leases of killed processes all come due with no job to say so. */
+/** Retries, paced messages, escalations and the leases of killed processes all come due with nobody to say so. */
 const lookEveryMs = 1000;
 const minRestMs = 50;
 /** Meta's limit for one sender, which a gateway's processes share evenly. */
 const messagesPerSecond = 80;
-/** The worker waits for a database that is down, and a job left behind costs nothing. */
-const workerGraceMs = 2000;
 
 export interface Runner {
   /** Sends in the background from now on. */
   start: () => void;
+  /** Something has just been queued, so it need not wait for the next look. */
+  rouse: () => void;
   /** For a runner that was not started: sends all that is due by the clock, and settles once it is recorded. */
   sendDue: () => Promise<void>;
   /** Settles once the messages under way are recorded. */
@@ -30,7 +29,6 @@ export function createRunner(needs: SenderNeeds): Runner {
   const sender = createSender(needs, stopping.signal, rouse);
   const msPerMessage = (1000 / messagesPerSecond) * needs.settings.PROCESSES;
   let looping: Promise<void> | undefined;
-  let working: Promise<void> | undefined;
 
   async function loop(): Promise<void> {
     while (!stopping.signal.aborted) {
@@ -47,9 +45,10 @@ export function createRunner(needs: SenderNeeds): Runner {
   }
 
   return {
+    rouse,
+
     start() {
       looping = loop();
-      working = workJobs(needs, stopping.signal, rouse);
     },
 
     async sendDue() {
@@ -65,7 +64,6 @@ export function createRunner(needs: SenderNeeds): Runner {
       rouse();
       await looping;
       await Promise.all(sender.underWay());
-      await Promise.race([working, sleep(workerGraceMs, undefined, { ref: false })]);
     },
   };
 }

@@ -8,13 +8,11 @@ import { escalateDue } from './emergencies';
 import { messageOf } from './message';
 import { failureOf, pauseMsFor, recipientThrottled } from './meta-errors';
 import { expireOverdue, recordFailure, recordSent } from './outcomes';
-import type { Enqueue } from './queue';
 import { endTurn, takeTurns, type Spent, type Turn } from './turns';
 import type { WhatsApp } from './whatsapp';
 
 export type SenderNeeds = Pick<Context, 'clock' | 'database' | 'log' | 'reports' | 'settings'> & {
   whatsapp: WhatsApp;
-  enqueue: Enqueue;
 };
 
 export interface Sender {

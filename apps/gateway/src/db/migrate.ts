@@ -1,5 +1,4 @@
 import { readdir, readFile } from 'node:fs/promises';
-import { Logger, runMigrations } from 'graphile-worker';
 import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
 import pg from 'pg';
 
@@ -15,19 +14,15 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return Object.fromEntries(files.map((file) => [file, migration(file)]));
 }
 
-/** Brings the gateway's tables and the job queue's up to date. Gateways that start together take turns. */
+/** Brings the tables up to date in one transaction. Kysely holds an advisory lock, so gateways take turns. */
 export async function migrate(url: string): Promise<void> {
   const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10_000 });
   // A lost connection fails the query that is using it, which reports the fault.
   pool.on('error', () => undefined).on('connect', (connection) => connection.on('error', () => undefined));
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   try {
-    await db.connection().execute(async (holder) => {
-      await sql`select pg_advisory_lock(hashtext('migrate'))`.execute(holder);
-      await runMigrations({ pgPool: pool, logger: new Logger(() => () => undefined) });
-      const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-      if (error) throw error instanceof Error ? error : new Error('A migration failed.', { cause: error });
-    });
+    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    if (error) throw error instanceof Error ? error : new Error('A migration failed.', { cause: error });
   } finally {
     await pool.end();
   }
