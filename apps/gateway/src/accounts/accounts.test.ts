@@ -75,6 +75,14 @@ test('a supervisor sees when a device was last seen and what it has not sent, bu
   expect(JSON.stringify(device)).not.toContain(phone.installId);
 });
 
+test('a phone whose session has expired still reports what it has not sent, and stays expired', async () => {
+  const phone = await gateway.signIn(code);
+  clock.advance(13 * hourMs);
+  await phone.get('/sync', { 'x-unsent': '3' });
+  expect((await deviceOfTechnician()).device.unsentCount).toBe(3);
+  expect(verdict(await phone.get('/sync'))).toBe('401 session_expired');
+});
+
 test('use keeps a session alive, and polling does not', async () => {
   const [used, polling] = [await gateway.signIn(code), await gateway.signIn(team.colleague.employeeCode)];
   clock.advance(11 * hourMs);

@@ -1,5 +1,5 @@
 import { limits, refuse, type Employee, type Outcome } from '@emt/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/connection';
 import { onlyRow, writeTogether } from '../db/statements';
 import { isBlocked } from '../devices/binding';
@@ -11,6 +11,8 @@ export interface Caller {
   sessionId: string;
   epoch: string;
   restoredAt: Date | null;
+  /** The value of the route's `rider`. */
+  rider: string | null;
 }
 
 export interface Credentials {
@@ -32,9 +34,13 @@ interface Session {
 /** Activity and last-seen times are written this coarsely, so that a poll is only a read. */
 const grainMs = 60_000;
 
-async function noteVisit(db: Db, session: Session, credentials: Credentials, nowMs: number): Promise<void> {
-  const { sessionId, idleS, unsentCount = session.unsentCount } = credentials;
-  const activeMs = nowMs - idleS * 1000;
+async function noteVisit(
+  db: Db,
+  session: Session,
+  visit: Credentials & { activeMs: number },
+  nowMs: number,
+): Promise<void> {
+  const { sessionId, activeMs, unsentCount = session.unsentCount } = visit;
   if (
     activeMs - session.activeMs < grainMs &&
     nowMs - session.seenMs < grainMs &&
@@ -52,12 +58,13 @@ export async function authenticate(
   db: Db,
   credentials: Credentials,
   nowMs: number,
+  rider: RawBuilder<string | null> = sql`null`,
 ): Promise<Outcome<Caller>> {
   const { sessionId, installId, idleS } = credentials;
-  const { blocked, session, epoch, restoredAt } = await onlyRow(
+  const { blocked, session, ...rest } = await onlyRow(
     db,
-    sql<Pick<Caller, 'epoch' | 'restoredAt'> & { blocked: boolean; session: Session | null }>`
-      select epoch, restored_at, ${isBlocked(installId)} as blocked, (
+    sql<Pick<Caller, 'epoch' | 'restoredAt' | 'rider'> & { blocked: boolean; session: Session | null }>`
+      select epoch, restored_at, ${rider} as rider, ${isBlocked(installId)} as blocked, (
         select json_build_object(
           'employee', json_build_object(
             'id', e.id, 'employeeCode', e.employee_code, 'name', e.name, 'role', e.role,
@@ -75,13 +82,15 @@ export async function authenticate(
   if (blocked) return refuse('device_blocked');
   if (!session || !sessionId) return refuse('session_expired');
   if (session.revoked) return refuse('session_revoked');
-  // A claim of recent use never revives a session, or a stolen token would be good for ever.
-  if (Math.max(nowMs - session.activeMs, idleS * 1000) >= limits.sessionIdleMs)
-    return refuse('session_expired');
-  await noteVisit(db, session, credentials, nowMs);
+  const expired = Math.max(nowMs - session.activeMs, idleS * 1000) >= limits.sessionIdleMs;
+  // A claim of recent use never revives a session, or a stolen token would be good for ever. What the phone has not
+  // sent is noted all the same: that is when a supervisor most needs to know.
+  const activeMs = expired ? session.activeMs : nowMs - idleS * 1000;
+  await noteVisit(db, session, { ...credentials, activeMs }, nowMs);
+  if (expired) return refuse('session_expired');
   return {
     ok: true,
-    value: { employee: session.employee, deviceId: session.deviceId, sessionId, epoch, restoredAt },
+    value: { employee: session.employee, deviceId: session.deviceId, sessionId, ...rest },
   };
 }
 

@@ -54,6 +54,9 @@ export async function signIn(
       .values({ deviceId: device.value, lastActiveAt: new Date(nowMs) })
       .returning('id')
       .executeTakeFirstOrThrow();
-    return { ok: true, value: { token: await tokens.issue(employee.id, session.id), employee, company } };
+    return {
+      ok: true,
+      value: { token: await tokens.issue({ sessionId: session.id, person: employee }), employee, company },
+    };
   });
 }

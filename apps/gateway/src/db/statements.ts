@@ -22,7 +22,7 @@ export const column = (field: string): string => `"${snakeCase(field)}"`;
 export function rowsOf(table: string, rows: readonly object[]): Statement {
   const renamed = rows.map((row) => {
     const copy: Record<string, unknown> = {};
-    for (const [field, value] of Object.entries(row)) copy[snakeCase(field)] = value;
+    for (const field in row) copy[snakeCase(field)] = row[field as keyof object];
     return copy;
   });
   return sql`json_populate_recordset(null::${sql.raw(snakeCase(table))}, ${JSON.stringify(renamed)})`;

@@ -59,7 +59,7 @@ export type Tables = { [C in Collection]: Stored<Rows[C]> } & {
     revision: Generated<string>;
   };
   notifications: Stored<Omit<TaskNotification, 'id'>> & { id: Generated<string>; employeeId: string };
-  pastVisits: Stored<{ elevatorId: string; taskId: string; content: JSONColumnType<PastVisit> }>;
+  pastVisits: Stored<{ elevatorId: string; taskId: string; at: string; content: JSONColumnType<PastVisit> }>;
   sealedReports: { taskId: string; content: string; fingerprint: string };
   syncEpoch: { epoch: Generated<string>; restoredAt: Date | null };
   syncCursors: Stored<{ employeeId: string; cursor: string; held: string }>;

@@ -29,7 +29,7 @@ declare module 'fastify' {
   interface FastifyReply {
     refuse(refusal: Refusal): this;
     /** Sends JSON that PostgreSQL has already written. */
-    sendJsonText(json: string): this;
+    sendJsonText(json: string | Buffer): this;
   }
 }
 
@@ -69,7 +69,7 @@ export function createApp(settings: Settings, database: Database, log: FastifyBa
   app.decorateReply('refuse', function (refusal: Refusal) {
     return sendRefusal(this, refusal);
   });
-  app.decorateReply('sendJsonText', function (this: FastifyReply, json: string) {
+  app.decorateReply('sendJsonText', function (this: FastifyReply, json: string | Buffer) {
     return this.type('application/json; charset=utf-8').send(json);
   });
   app.addHook('onRequest', (request, reply, done) => {

@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import type { Context } from '../context';
 import type { App } from './app';
 
@@ -13,7 +13,8 @@ export async function addGuards(
   { settings, tokens }: Pick<Context, 'settings' | 'tokens'>,
 ): Promise<void> {
   const tiles = new URL(settings.MAP_TILE_URL).origin.replace('{s}', '*');
-  await app.register(helmet, {
+  // Not through @fastify/helmet, which builds the policy anew for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -31,6 +32,7 @@ export async function addGuards(
     // OpenStreetMap refuses tile requests that carry no Referer.
     referrerPolicy: { policy: 'strict-origin' },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 
   // Counted by session, since a whole depot shares one address.
   await app.register(rateLimit, {
@@ -38,7 +40,7 @@ export async function addGuards(
     max: settings.REQUESTS_PER_MINUTE,
     timeWindow: 60_000,
     cache: 50_000,
-    keyGenerator: async (request) => (await tokens.sessionIdOf(bearerOf(request))) ?? request.ip,
+    keyGenerator: async (request) => (await tokens.read(bearerOf(request)))?.sessionId ?? request.ip,
     addHeadersOnExceeding: {
       'x-ratelimit-limit': false,
       'x-ratelimit-remaining': false,

@@ -94,6 +94,25 @@ test('a completed task leaves the supervisor after 2 days and the technician aft
   });
 });
 
+test('a task that is postponed in the middle of a visit stays on the phone', async () => {
+  const task = await team.addTask({ notes: 'begun' });
+  const make = entriesFor(task.id, gateway.now);
+  await technician.save(make.checkIn(), make.start());
+  await gateway.erp.save('tasks', { ...task, scheduledAt: fromNow(14 * dayMs) });
+  expect(await notesOn(technician)).toEqual(['begun']);
+});
+
+test("an elevator's history is in the order of the visits, however late one is submitted", async () => {
+  const [older, newer] = [await team.addTask(), await team.addTask()];
+  const { entries } = await submitVisit(gateway, technician, older);
+  await supervisor.save(entries.sendBack());
+  clock.advance(hourMs);
+  await submitVisit(gateway, technician, newer);
+  await technician.save(entries.submit());
+  const [{ visits }] = (await gateway.erp.task((await team.addTask()).id)).history;
+  expect(visits.map(({ taskId }) => taskId)).toEqual([newer.id, older.id]);
+});
+
 test('a task that is taken away says why', async () => {
   const [moved, cancelled] = [await team.addTask(), await team.addTask()];
   const { cursor } = await technician.sync();

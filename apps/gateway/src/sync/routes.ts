@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { entryReference } from '../reference/components';
-import { pull } from './pull';
+import { pull, revisionSum } from './pull';
 import { push } from './push';
 
 const outboxSchema = z.object({
@@ -22,6 +22,7 @@ export function syncRoutes(app: App, context: Context): void {
   app.get(
     '/sync',
     {
+      config: { rider: (person) => revisionSum(context, person) },
       schema: {
         summary: 'What has changed since a cursor',
         querystring: z.object({ since: text(1000).default('') }),
@@ -29,7 +30,7 @@ export function syncRoutes(app: App, context: Context): void {
       },
     },
     async ({ database, caller, query }, reply) =>
-      reply.sendJsonText(await database.run((db) => pull(context, db, caller, query.since))),
+      reply.sendJsonText(await pull(context, database, caller, query.since)),
   );
 
   app.post(

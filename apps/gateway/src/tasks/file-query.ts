@@ -30,10 +30,13 @@ const fieldsOf = (table: string, collection: Collection): string =>
 
 const list = (query: string): string => `array(select item from (${query}) item)`;
 
-const records = collections.map(
-  (name) =>
-    `${list(`select ${fieldsOf('r', name)} from ${snakeCase(name)} r where r.task_id = tasks.id order by r.seq`)} as "${name}"`,
-);
+/** Any record renews its task, so one that is still at its first version has none to look for. */
+const records = collections.map((name) => {
+  const rows = list(
+    `select ${fieldsOf('r', name)} from ${snakeCase(name)} r where r.task_id = tasks.id order by r.seq`,
+  );
+  return `case when tasks.version = 1 then '[]' else to_json(${rows}) end as "${name}"`;
+});
 
 const client = `(select item from (select ${fields('c', clientSchema)} from clients c where c.id = tasks.client_id) item)`;
 

@@ -25,12 +25,24 @@ export function createCalendar(timeZone: string): Calendar {
     return Date.UTC(part('year'), part('month') - 1, part('day'), part('hour'), part('minute'));
   }
 
+  function startOfDayMs(atMs: number, days: number): number {
+    const midnight = (Math.floor(wallMs(atMs) / dayMs) + days) * dayMs;
+    // Summer time may begin or end that night, so try the offsets of the day before and the day after.
+    const candidates = [midnight - dayMs, midnight + dayMs].map((near) => midnight - (wallMs(near) - near));
+    return Math.min(...candidates.filter((candidate) => wallMs(candidate) >= midnight));
+  }
+
+  // Asking Intl is slow, and nearly every question is about the same day as the last.
+  let day = { startMs: 0, endMs: 0, answers: new Map<number, number>() };
+
   return {
     startOfDayMs(atMs, days = 0) {
-      const midnight = (Math.floor(wallMs(atMs) / dayMs) + days) * dayMs;
-      // Summer time may begin or end that night, so try the offsets of the day before and the day after.
-      const candidates = [midnight - dayMs, midnight + dayMs].map((near) => midnight - (wallMs(near) - near));
-      return Math.min(...candidates.filter((candidate) => wallMs(candidate) >= midnight));
+      if (atMs < day.startMs || atMs >= day.endMs) {
+        day = { startMs: startOfDayMs(atMs, 0), endMs: startOfDayMs(atMs, 1), answers: new Map() };
+      }
+      const answer = day.answers.get(days) ?? startOfDayMs(atMs, days);
+      day.answers.set(days, answer);
+      return answer;
     },
   };
 }

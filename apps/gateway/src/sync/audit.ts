@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+import type { Statement } from '../db/statements';
+import type { Judgement } from './judge';
+
+/** A column as JSON lines, with an empty line for null. PostgreSQL splits these far faster than it unpacks records. */
+const lines = (values: readonly (object | null)[]): Statement =>
+  sql`string_to_array(${values.map((value) => (value ? JSON.stringify(value) : '')).join('\n')}, chr(10), '')::json[]`;
+
+/** Records each entry with its verdict. */
+export function auditWrites(
+  audit: Judgement['audit'],
+  sender: { employeeId: string; deviceId: string },
+  now: Date,
+): Statement[] {
+  if (audit.length === 0) return [];
+  return [
+    sql`
+      insert into outbox_entries (employee_id, device_id, received_at, id, entry, refusal)
+      select ${sender.employeeId}, ${sender.deviceId}, ${now}, * from unnest(
+        ${audit.map(({ id }) => id)}::uuid[],
+        ${lines(audit.map(({ entry }) => entry))},
+        ${lines(audit.map(({ refusal }) => refusal))})`,
+  ];
+}
