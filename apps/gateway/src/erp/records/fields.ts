@@ -17,11 +17,8 @@ export const isEmpty = (given: unknown): boolean => given === false || isBlank(g
 export const optional = <Value>(field: Field<Value>): Field<Value | undefined> =>
   z.preprocess((given) => (isEmpty(given) ? undefined : given), field.optional()).optional();
 
-/** Required, though it may be sent empty. */
-export const nullable = <Value>(field: Field<Value>): Field<Value | null> =>
-  z.preprocess((given) => (given !== undefined && isEmpty(given) ? null : given), field.nullable());
-
-export const orNull = <Value>(field: Field<Value>): Field<Value | null> => nullable(field).default(null);
+export const orNull = <Value>(field: Field<Value>): Field<Value | null> =>
+  z.preprocess((given) => (isEmpty(given) ? null : given), field.nullable()).default(null);
 
 export const orBlank = (field: Field<string>): Field<string> =>
   z.preprocess((given) => (isEmpty(given) ? '' : given), field).default('');

@@ -17,7 +17,7 @@ const fields = z.object({
   id: field.id,
   clientId: field.reference,
   elevatorIds: field.ids(erpLimits.elevatorsPerTask),
-  assigneeId: field.nullable(field.reference).describe('May be empty only in a cancellation.'),
+  assigneeId: field.orNull(field.reference).nonoptional().describe('May be empty only in a cancellation.'),
   visitType: field.oneOf(visitTypes),
   scheduledAt: field.time,
   reportedAt: field
