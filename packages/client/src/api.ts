@@ -71,6 +71,8 @@ export interface TaskStub {
 export interface SyncStatus {
   /** `offline` means that the gateway did not answer, whatever the network claims. Idle polls do not show. */
   state: 'idle' | 'syncing' | 'offline';
+  /** Why the last round failed, or left an entry behind. */
+  failure: FailureReason | null;
   unsentEntries: number;
   unsentFiles: number;
   /** False until this employee's first pull is whole, so that a list can tell loading from empty. */
@@ -189,6 +191,8 @@ export interface Client {
   /** For a background launch: a round of push and pull, then uploads until none can go on. */
   drain: () => Promise<Result>;
   retryUpload: (mediaId: string) => Promise<Result>;
+  /** Gives up a file that can never be sent. Its record stays, as that of a file not received. */
+  discardUpload: (mediaId: string) => Promise<Result>;
   dismissStub: (taskId: string) => Promise<Result>;
   dismissRefused: (entryId: string) => Promise<Result>;
   /** The phone's own copy if it has one, else the gateway's. Null while the file is only on another phone. */
