@@ -15,14 +15,17 @@ export function createCloudApi(
 
   async function post(
     path: string,
-    body: Blob | FormData,
+    body: string | FormData,
     idSchema: z.ZodType<string>,
     timeoutMs: number,
   ): Promise<MetaReply> {
     // The HTTP status says little: throttling comes as 400, and some permanent faults as 500.
     const reply: unknown = await fetch(`${sender}/${path}`, {
       method: 'POST',
-      headers: { authorization: `Bearer ${settings.WHATSAPP_TOKEN}` },
+      headers: {
+        authorization: `Bearer ${settings.WHATSAPP_TOKEN}`,
+        ...(typeof body === 'string' && { 'content-type': 'application/json' }),
+      },
       body,
       redirect: 'error',
       signal: AbortSignal.timeout(timeoutMs),
@@ -34,10 +37,7 @@ export function createCloudApi(
   }
 
   return {
-    send(message) {
-      const json = new Blob([JSON.stringify(message)], { type: 'application/json' });
-      return post('messages', json, messageId, timeoutsMs.send);
-    },
+    send: (message) => post('messages', JSON.stringify(message), messageId, timeoutsMs.send),
 
     upload({ filename, bytes }) {
       const type = 'application/pdf';

@@ -58,7 +58,10 @@ async function nextPage(
     notifications: difference.notifications.map((each) => ({ ...each, at: new Date(each.at).toISOString() })),
     profile: before?.profile === profile ? undefined : { employee, company },
   };
-  return Buffer.from(`{"tasks":[${difference.files.join()}],${JSON.stringify(rest).slice(1)}`);
+  const files = difference.files.flatMap((file, index) => (index === 0 ? file : [',', file]));
+  return Buffer.concat(
+    ['{"tasks":[', ...files, '],', JSON.stringify(rest).slice(1)].map((part) => Buffer.from(part)),
+  );
 }
 
 /**

@@ -1,7 +1,6 @@
 import type { EntryResult, Report } from '@emt/domain';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
-import type { Db } from '../db/connection';
 import type { Queries } from '../db/database';
 import { insertRows, writeTogether, type Statement } from '../db/statements';
 import { eventWrites } from '../erp/events/writes';
