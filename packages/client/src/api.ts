@@ -134,6 +134,8 @@ export interface Work {
   ) => Promise<Result<string>>;
   remove: (taskId: string, entity: Exclude<Delete['entity'], 'answer'>, id: string) => Promise<Result>;
   changeStatus: (taskId: string, action: StatusAction, details?: StatusDetails) => Promise<Result>;
+  /** In one write. Those that the rules refuse are left out, and the first refusal is given. */
+  approveAll: (taskIds: readonly string[]) => Promise<Result>;
 }
 
 export type Printable =

@@ -11,18 +11,21 @@ import {
   parseEntry,
   type Entity,
   type Entry,
+  type StatusAction,
+  type StatusDetails,
 } from '@emt/domain';
 import type { Failure, Result, TaskView, Work } from '../api';
 import type { Ports } from '../ports';
-import { fail, failureOf, mapResult, orNotSaved } from '../result';
+import { done, fail, failureOf, mapResult, orNotSaved } from '../result';
 import type { Storage } from '../store/storage';
+import type { WorkWrites } from '../store/tables';
 import type { Views } from './views';
 
 /** Where the signed-in person's work goes. */
 export interface Desk {
   storage: Storage;
   views: Views;
-  saved: (entry: Entry) => void;
+  saved: (entry: Pick<Entry, 'entity'>) => void;
 }
 
 /** An entry without what every entry has. A new record takes the id of the entry that makes it. */
@@ -50,45 +53,60 @@ function checkOnPhone({ file, actor }: TaskView, entry: Entry): Failure | null {
   );
 }
 
+/** Runs inside the commit, so that the entry is described and checked after every tap before it. */
+function queue(
+  desk: Desk,
+  writes: WorkWrites,
+  { id, taskId, createdAt }: Pick<Entry, 'id' | 'createdAt'> & { taskId: string },
+  describe: Describe,
+): Result<Saved> {
+  const before = desk.views.one(taskId);
+  if (!before) return fail(desk.storage.store.get('stubs', taskId)?.reason ?? 'not_found');
+  const deed = describe(before, createdAt);
+  if ('ok' in deed) return deed;
+  const { entity, op = 'upsert', entityId = id } = deed;
+  const payload = { ...deed.payload, taskId };
+  const parsed = parseEntry({ id, v: 1, entity, entityId, op, payload, createdAt });
+  if (!parsed.ok) return failureOf(parsed);
+  const entry = parsed.value;
+  const refusal = checkOnPhone(before, entry);
+  if (refusal) return failureOf(refusal);
+
+  writes.put('outbox', id, { entry, clientName: before.file.client.name });
+  if (entry.entity === 'media' && entry.op === 'upsert') {
+    const { kind, sizeBytes } = entry.payload;
+    writes.put('uploads', id, { id, taskId, kind, sizeBytes, failure: null, resent: false });
+  }
+  return { ok: true, value: { entry, before } };
+}
+
+const statusChange =
+  (action: StatusAction, details?: StatusDetails): Describe =>
+  ({ file }, at) => {
+    const move = moves.find((each) => each.action === action && each.from === file.status);
+    if (!move) return fail('transition_not_allowed');
+    const after = lastStatusChangeId(file);
+    return { entity: 'statusChange', payload: { ...details, from: move.from, to: move.to, at, after } };
+  };
+
 export function createWork(ports: Ports, currentDesk: () => Desk | undefined): Work {
   const now = (): string => new Date(ports.clock.nowMs()).toISOString();
+  const newId = (): string => ports.newId().toLowerCase();
 
-  /** Describes and checks the entry inside the commit, so that it follows from every tap before it. */
   async function save(desk: Desk, taskId: string, describe: Describe, id: string): Promise<Result<Saved>> {
-    const createdAt = now();
-    const result = await desk.storage.store.commit((writes): Result<Saved> => {
-      const before = desk.views.one(taskId);
-      if (!before) return fail(desk.storage.store.get('stubs', taskId)?.reason ?? 'not_found');
-      const deed = describe(before, createdAt);
-      if ('ok' in deed) return deed;
-      const { entity, op = 'upsert', entityId = id } = deed;
-      const payload = { ...deed.payload, taskId };
-      const parsed = parseEntry({ id, v: 1, entity, entityId, op, payload, createdAt });
-      if (!parsed.ok) return failureOf(parsed);
-      const entry = parsed.value;
-      const refusal = checkOnPhone(before, entry);
-      if (refusal) return failureOf(refusal);
-
-      writes.put('outbox', id, { entry, clientName: before.file.client.name });
-      if (entry.entity === 'media' && entry.op === 'upsert') {
-        const { kind, sizeBytes } = entry.payload;
-        writes.put('uploads', id, { id, taskId, kind, sizeBytes, failure: null, resent: false });
-      }
-      return { ok: true, value: { entry, before } };
-    });
+    const head = { id, taskId, createdAt: now() };
+    const result = await desk.storage.store.commit((writes) => queue(desk, writes, head, describe));
     if (result.ok) desk.saved(result.value.entry);
     return result;
   }
 
-  function atDesk(work: (desk: Desk, id: string) => Promise<Result<Saved>>): Promise<Result<Saved>> {
+  function atDesk<Value>(work: (desk: Desk) => Promise<Result<Value>>): Promise<Result<Value>> {
     const desk = currentDesk();
-    return orNotSaved(ports, async () =>
-      desk ? work(desk, ports.newId().toLowerCase()) : fail('session_expired'),
-    );
+    return orNotSaved(ports, async () => (desk ? work(desk) : fail('session_expired')));
   }
 
   const write = (taskId: string, describe: Describe): Promise<Result<Saved>> =>
-    atDesk((desk, id) => save(desk, taskId, describe, id));
+    atDesk((desk) => save(desk, taskId, describe, newId()));
   const nothing = (result: Result<Saved>): Result => mapResult(result, () => undefined);
   const itsId = (result: Result<Saved>): Result<string> => mapResult(result, ({ entry }) => entry.entityId);
 
@@ -141,11 +159,12 @@ export function createWork(ports: Ports, currentDesk: () => Desk | undefined): W
             payload: { ...place, ...position, kind, durationS, sizeBytes, capturedAt },
           };
         };
-      return atDesk((desk, id) =>
-        desk.storage.withCapture(uri, { id, kind }, (sizeBytes) =>
+      return atDesk((desk) => {
+        const id = newId();
+        return desk.storage.withCapture(uri, { id, kind }, (sizeBytes) =>
           save(desk, taskId, describe(sizeBytes), id),
-        ),
-      ).then(itsId);
+        );
+      }).then(itsId);
     },
 
     record: (taskId, entity, fields) =>
@@ -158,12 +177,16 @@ export function createWork(ports: Ports, currentDesk: () => Desk | undefined): W
     remove: (taskId, entity, entityId) =>
       write(taskId, () => ({ entity, op: 'delete', entityId, payload: {} })).then(nothing),
 
-    changeStatus: (taskId, action, details) =>
-      write(taskId, ({ file }, at) => {
-        const move = moves.find((each) => each.action === action && each.from === file.status);
-        if (!move) return fail('transition_not_allowed');
-        const after = lastStatusChangeId(file);
-        return { entity: 'statusChange', payload: { ...details, from: move.from, to: move.to, at, after } };
-      }).then(nothing),
+    changeStatus: (taskId, action, details) => write(taskId, statusChange(action, details)).then(nothing),
+
+    approveAll: (taskIds) =>
+      atDesk(async (desk) => {
+        const heads = [...new Set(taskIds)].map((taskId) => ({ id: newId(), taskId, createdAt: now() }));
+        const results = await desk.storage.store.commit((writes) =>
+          heads.map((head) => queue(desk, writes, head, statusChange('approve'))),
+        );
+        desk.saved({ entity: 'statusChange' });
+        return results.find((result) => !result.ok) ?? done;
+      }),
   };
 }

@@ -1,7 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useMemo, useState, type ReactNode } from 'react';
-import { EmptyState, IconButton, List, LoadingState, Screen, Split, useIsWide } from '../../design';
-import { useClient, useCommand, useLanguage, useLiveInView, useToggled } from '../../hooks';
+import { EmptyState, IconButton, List, Screen, Split, useIsWide } from '../../design';
+import { useClient, useLanguage, useLiveInView, useToggled } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { Review } from '../review/review';
 import { OnceLoaded } from '../sync/once-loaded';
@@ -17,7 +17,6 @@ export function ApprovalsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const wide = useIsWide();
   const syncNow = useSyncNow();
-  const approving = useCommand();
   const views = useLiveInView(useClient().tasks);
   const queue = useMemo(() => queueOf(views), [views]);
   const [unticked, toggleTick] = useToggled();
@@ -43,44 +42,37 @@ export function ApprovalsScreen(): ReactNode {
         actions={<IconButton color="indicator" {...syncNow} />}
         top={<SyncStrips />}
         footer={
-          clean.length > 0 && (
-            <ApproveTogether {...approving} taskIds={clean.map(idOf).filter((id) => !unticked.has(id))} />
-          )
+          clean.length > 0 && <ApproveTogether taskIds={clean.map(idOf).filter((id) => !unticked.has(id))} />
         }
       >
-        {/* Redrawing the list after each of many approvals would take far longer than saving them. */}
-        {approving.busy ? (
-          <LoadingState />
-        ) : (
-          <List
-            sections={sections}
-            keyOf={idOf}
-            refresh={syncNow}
-            renderItem={(submission) => (
-              <SubmissionRow
-                submission={submission}
-                selected={wide && submission.id === openId}
-                onOpen={() =>
-                  wide
-                    ? setOpenId(submission.id)
-                    : navigation.navigate('Review', { taskId: submission.id, inQueue: true })
-                }
-                ticked={!unticked.has(submission.id)}
-                onTick={() => toggleTick(submission.id)}
+        <List
+          sections={sections}
+          keyOf={idOf}
+          refresh={syncNow}
+          renderItem={(submission) => (
+            <SubmissionRow
+              submission={submission}
+              selected={wide && submission.id === openId}
+              onOpen={() =>
+                wide
+                  ? setOpenId(submission.id)
+                  : navigation.navigate('Review', { taskId: submission.id, inQueue: true })
+              }
+              ticked={!unticked.has(submission.id)}
+              onTick={() => toggleTick(submission.id)}
+            />
+          )}
+          empty={
+            <OnceLoaded>
+              <EmptyState
+                icon={BadgeCheck}
+                tone="good"
+                title={t('approvals.none')}
+                detail={t('approvals.noneDetail')}
               />
-            )}
-            empty={
-              <OnceLoaded>
-                <EmptyState
-                  icon={BadgeCheck}
-                  tone="good"
-                  title={t('approvals.none')}
-                  detail={t('approvals.noneDetail')}
-                />
-              </OnceLoaded>
-            }
-          />
-        )}
+            </OnceLoaded>
+          }
+        />
       </Screen>
     </Split>
   );

@@ -1,13 +1,14 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { Button, showToast, useConfirm } from '../../design';
-import { useClient, useLanguage, type Command } from '../../hooks';
+import { useClient, useCommand, useLanguage } from '../../hooks';
 import { approveClean } from './queue';
 
-export function ApproveTogether({ taskIds, run, busy }: Command & { taskIds: readonly string[] }): ReactNode {
+export function ApproveTogether({ taskIds }: { taskIds: readonly string[] }): ReactNode {
   const client = useClient();
   const { t } = useLanguage();
   const confirm = useConfirm();
+  const { run, busy } = useCommand();
   const count = taskIds.length;
   const label = t('approvals.approveClean', { count });
 

@@ -38,22 +38,20 @@ test('the end of the queue leads round to what was passed over, and then to noth
 
 describe('approving together', () => {
   const views = [submission('a'), submission('turned-unsafe', { late: true }), submission('b')];
-  const changeStatus = jest.fn();
+  const approveAll = jest.fn();
   const client = {
     task: (id: string) => ({ get: () => views.find(({ file }) => file.id === id) }),
-    work: { changeStatus },
+    work: { approveAll },
   };
 
   test('passes over a task that gained an exception or left while the question was open', async () => {
-    changeStatus.mockResolvedValue({ ok: true });
+    approveAll.mockResolvedValue({ ok: true });
     expect(await approveClean(client, ['a', 'turned-unsafe', 'gone', 'b'])).toEqual({ ok: true, value: 2 });
-    expect(changeStatus.mock.calls.map(([id]) => id)).toEqual(['a', 'b']);
+    expect(approveAll).toHaveBeenCalledWith(['a', 'b']);
   });
 
   test('says so when any of them cannot be saved', async () => {
-    changeStatus
-      .mockResolvedValueOnce({ ok: true })
-      .mockResolvedValueOnce({ ok: false, reason: 'not_saved' });
+    approveAll.mockResolvedValue({ ok: false, reason: 'not_saved' });
     expect(await approveClean(client, ['a', 'b'])).toEqual({ ok: false, reason: 'not_saved' });
   });
 });

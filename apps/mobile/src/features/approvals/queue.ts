@@ -1,6 +1,7 @@
 import type { Client, Result, TaskView } from '@emt/client';
 import { checkMover, exceptions, exceptionsOf, movesFor, type Exception, type TaskFile } from '@emt/domain';
 import { submittedAtOf } from '../tasks/day';
+import { oncePerFile } from '../visit/progress';
 
 export interface Submission {
   id: string;
@@ -13,6 +14,8 @@ export interface Submission {
 export const awaitsDecision = ({ file, actor }: TaskView): boolean =>
   file.status === 'awaiting_approval' && movesFor(file, actor).length > 0;
 
+const exceptionsIn = oncePerFile(exceptionsOf);
+
 const gravityOf = ({ exceptions: [gravest], clean }: Submission): number =>
   gravest ? exceptions.indexOf(gravest) : exceptions.length + Number(clean);
 
@@ -21,7 +24,7 @@ export function queueOf(views: readonly TaskView[]): Submission[] {
   return views
     .filter(awaitsDecision)
     .map(({ file, actor }) => {
-      const found = exceptionsOf(file);
+      const found = exceptionsIn(file);
       return {
         id: file.id,
         file,
@@ -48,7 +51,6 @@ export async function approveClean(
 ): Promise<Result<number>> {
   const views = taskIds.flatMap((taskId) => client.task(taskId).get() ?? []);
   const clean = queueOf(views).filter((submission) => submission.clean);
-  // Queued all at once, so that no pull is written between one approval and the next.
-  const results = await Promise.all(clean.map(({ id }) => client.work.changeStatus(id, 'approve')));
-  return results.find((result) => !result.ok) ?? { ok: true, value: clean.length };
+  const result = await client.work.approveAll(clean.map(({ id }) => id));
+  return result.ok ? { ok: true, value: clean.length } : result;
 }
