@@ -68,12 +68,19 @@ export interface MapMarker extends Point {
   onPress?: () => void;
 }
 
+/** What a map shows around its centre, in degrees, and its web-map zoom level. */
+export interface MapRegion extends Point {
+  latSpan: number;
+  lngSpan: number;
+  zoom: number;
+}
+
 export interface MapProps {
   markers: readonly MapMarker[];
   /** The map moves to show these whenever the array's identity changes. */
   focus: readonly Point[];
-  /** Reports the web-map zoom level, from which the screen clusters. */
-  onZoom: (zoom: number) => void;
+  /** Fires when the map comes to rest. The screen then picks and clusters the markers. */
+  onMoved: (region: MapRegion) => void;
   tiles: { url: string; attribution: string };
   dark: boolean;
 }

@@ -6,11 +6,13 @@ import { StyleSheet } from 'react-native';
 import { Button, Dialog, IconButton, Inline, Rows, space, useTheme, type Tone } from '../../design';
 import { useAccount, useLanguage } from '../../hooks';
 import { useOpenTask } from '../../navigation/open-task';
-import type { MapMarker, MapProps } from '../../platform/platform';
+import type { MapMarker, MapProps, MapRegion } from '../../platform/platform';
 import { useTaskFiles } from '../tasks/task-files';
 import { TaskRow } from '../tasks/task-row';
 import { createClusterer } from './clusters';
 import { lastFixOf, useLocate, type Sighting } from './own-position';
+
+const wholeWorld: MapRegion = { lat: 0, lng: 0, latSpan: 180, lngSpan: 360, zoom: 0 };
 
 const siteOf = (file: TaskFile): Point => file.client;
 
@@ -36,7 +38,7 @@ export function SiteMap({ Map, files }: SiteMapProps): ReactNode {
   const self = located && located.atMs > (lastFix?.atMs ?? 0) ? located : lastFix;
   // Only a tap moves the map, so that a sync never pulls it from under a finger.
   const [focus, setFocus] = useState(() => (files.length === 0 && self ? [self] : files.map(siteOf)));
-  const [zoom, setZoom] = useState(0);
+  const [region, setRegion] = useState(wholeWorld);
   const [sharingSite, setSharingSite] = useState<TaskFile[]>([]);
   const locate = useLocate((sighting) => {
     setLocated(sighting);
@@ -45,7 +47,7 @@ export function SiteMap({ Map, files }: SiteMapProps): ReactNode {
 
   const clustersAt = useMemo(() => createClusterer(files, siteOf), [files]);
   const markers = useMemo(() => {
-    const sites = clustersAt(zoom).flatMap(({ lat, lng, items, splits }): MapMarker | [] => {
+    const sites = clustersAt(region).flatMap(({ lat, lng, items, splits }): MapMarker | [] => {
       const [first] = items;
       if (!first) return [];
       const marker = { id: `task:${first.id}`, lat, lng, color: colors[toneOf(items)] };
@@ -79,7 +81,7 @@ export function SiteMap({ Map, files }: SiteMapProps): ReactNode {
       } as const,
       ...sites,
     ];
-  }, [clustersAt, zoom, self, colors, t, format, openTask]);
+  }, [clustersAt, region, self, colors, t, format, openTask]);
 
   function choose(taskId: string): void {
     setSharingSite([]);
@@ -91,7 +93,7 @@ export function SiteMap({ Map, files }: SiteMapProps): ReactNode {
       <Map
         markers={markers}
         focus={focus}
-        onZoom={setZoom}
+        onMoved={setRegion}
         tiles={{ url: company.tileUrl, attribution: company.tileAttribution }}
         dark={dark}
       />

@@ -1,7 +1,7 @@
 import type * as Leaflet from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import type { MapProps } from '../platform';
+import type { MapProps, MapRegion } from '../platform';
 import { fontFamily } from './fonts';
 import './leaflet-map.css';
 import { LeafletMarker, type OpenMap } from './leaflet-marker';
@@ -14,10 +14,17 @@ const streetZoom = 16;
 const asHtml = (text: string): string =>
   Object.assign(document.createElement('span'), { textContent: text }).innerHTML;
 
-export function LeafletMap({ markers, focus, onZoom, tiles, dark }: MapProps): ReactElement {
+function regionOf(map: Leaflet.Map): MapRegion {
+  const bounds = map.getBounds();
+  const { lat, lng } = bounds.getCenter();
+  const [latSpan, lngSpan] = [bounds.getNorth() - bounds.getSouth(), bounds.getEast() - bounds.getWest()];
+  return { lat, lng, latSpan, lngSpan, zoom: map.getZoom() };
+}
+
+export function LeafletMap({ markers, focus, onMoved, tiles, dark }: MapProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const [open, setOpen] = useState<OpenMap>();
-  const zoomed = useEffectEvent(onZoom);
+  const moved = useEffectEvent(onMoved);
 
   useEffect(() => {
     const container = containerRef.current;
@@ -35,12 +42,13 @@ export function LeafletMap({ markers, focus, onZoom, tiles, dark }: MapProps): R
       // Leaflet throws if the map is removed in the middle of an animated zoom, as when the network drops.
       const created = leaflet.map(container, {
         zoomAnimation: false,
+        fadeAnimation: false,
         zoomControl: false,
         minZoom: 1,
         maxZoom: 19,
       });
       created.attributionControl.setPrefix(false);
-      created.on('zoomend', () => zoomed(created.getZoom())).fitWorld();
+      created.on('moveend', () => moved(regionOf(created))).fitWorld();
       map = created;
       setOpen({ leaflet, map });
     };

@@ -8,12 +8,12 @@ jest.mock('react-native-maps', () => ({
   PROVIDER_GOOGLE: 'google',
 }));
 
-const [fitToCoordinates, onZoom, onPress] = [jest.fn(), jest.fn(), jest.fn()];
+const [fitToCoordinates, onMoved, onPress] = [jest.fn(), jest.fn(), jest.fn()];
 const site = { lat: 24.7, lng: 46.6 };
 const markers = [{ ...site, id: 'c', shape: 'cluster', text: '3', label: '3 sites', color: 'teal', onPress }];
 
 beforeEach(() => {
-  render(<GoogleMap markers={markers} focus={[site]} onZoom={onZoom} dark />, {
+  render(<GoogleMap markers={markers} focus={[site]} onMoved={onMoved} dark />, {
     createNodeMock: () => ({ fitToCoordinates }),
   });
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 512 } } });
@@ -35,8 +35,10 @@ test('once it is ready, the map shows the streets around a lone site', () => {
 
 test('a region two tiles of level 10 wide is reported as zoom 10', () => {
   fireEvent(screen.root, 'mapReady');
-  fireEvent(screen.root, 'regionChangeComplete', { longitudeDelta: (2 * 360) / 2 ** 10 });
-  expect(onZoom).toHaveBeenCalledWith(10);
+  const lngSpan = (2 * 360) / 2 ** 10;
+  const region = { latitude: site.lat, longitude: site.lng, latitudeDelta: 1, longitudeDelta: lngSpan };
+  fireEvent(screen.root, 'regionChangeComplete', region);
+  expect(onMoved).toHaveBeenCalledWith({ ...site, latSpan: 1, lngSpan, zoom: 10 });
 });
 
 test('a cluster shows its count and can be tapped', () => {

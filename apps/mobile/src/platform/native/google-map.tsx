@@ -16,7 +16,7 @@ const surroundDegrees = 0.002;
 const cornersAround = ({ lat, lng }: Point): LatLng[] =>
   [-surroundDegrees, surroundDegrees].map((step) => ({ latitude: lat + step, longitude: lng + step }));
 
-export function GoogleMap({ markers, focus, onZoom, dark }: MapProps): ReactElement {
+export function GoogleMap({ markers, focus, onMoved, dark }: MapProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
   const [width, setWidth] = useState(0);
@@ -41,8 +41,9 @@ export function GoogleMap({ markers, focus, onZoom, dark }: MapProps): ReactElem
       moveOnMarkerPress={false}
       onMapReady={() => setReady(true)}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onRegionChangeComplete={({ longitudeDelta }) => {
-        if (laidOut) onZoom(Math.log2((360 * width) / (worldWidthAtZoom0 * longitudeDelta)));
+      onRegionChangeComplete={({ latitude: lat, longitude: lng, latitudeDelta, longitudeDelta }) => {
+        const zoom = Math.log2((360 * width) / (worldWidthAtZoom0 * longitudeDelta));
+        if (laidOut) onMoved({ lat, lng, latSpan: latitudeDelta, lngSpan: longitudeDelta, zoom });
       }}
     >
       {markers.map((marker) => (
