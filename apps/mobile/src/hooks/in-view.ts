@@ -1,9 +1,27 @@
 import type { Live } from '@emt/client';
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useLive } from './services';
 
-const ignore = () => (): void => undefined;
+/**
+ * Stands still while its screen is covered, so that a tap in a checklist never sorts the list behind it. Covering and
+ * uncovering the screen draws nothing by itself.
+ */
+export function whileFocused<Value>(
+  live: Live<Value>,
+  screen: Pick<NavigationProp<ParamListBase>, 'isFocused' | 'addListener'>,
+): Live<Value> {
+  let held = live.get();
+  return {
+    get: () => (screen.isFocused() ? (held = live.get()) : held),
+    subscribe(listener) {
+      const stops = [live.subscribe(listener), screen.addListener('focus', listener)];
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}
 
-/** Follows a value only while its screen is on top, so that a tap in a checklist never sorts the list behind it. */
-export const useLiveInView = <Value>(live: Live<Value>): Value =>
-  useSyncExternalStore(useIsFocused() ? live.subscribe : ignore, live.get);
+export function useLiveInView<Value>(live: Live<Value>): Value {
+  const navigation = useNavigation();
+  return useLive(useMemo(() => whileFocused(live, navigation), [live, navigation]));
+}

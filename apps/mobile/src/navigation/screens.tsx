@@ -1,5 +1,9 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { ArchiveScreen } from '../features/archive/archive-screen';
 import { AttentionScreen } from '../features/attention/attention-screen';
 import { DevicesScreen } from '../features/devices/devices-screen';
@@ -9,10 +13,16 @@ import { SignInScreen } from '../features/sign-in/sign-in-screen';
 import { DraftsProvider } from '../features/visit/autosave';
 import { visitScreens } from '../features/visit/visit-screens';
 import type { Routes } from './routes';
+import { sceneLayout } from './scene';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
-const options = { headerShown: false };
+const options: NativeStackNavigationOptions = {
+  headerShown: false,
+  // Under a card, a browser takes a screen out of the layout. Its list then finds that rows have no height, and draws
+  // them all.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
 
 export function SignedOutScreens(): ReactNode {
   return (
@@ -26,6 +36,7 @@ export function SignedInScreens(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={options}
+      screenLayout={sceneLayout}
       layout={({ children }) => <DraftsProvider>{children}</DraftsProvider>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,7 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
 import { useIsWide } from '../design';
 import { ApprovalsScreen } from '../features/approvals/approvals-screen';
 import { MapScreen } from '../features/map/map-screen';
@@ -10,15 +8,10 @@ import { TasksScreen } from '../features/tasks/tasks-screen';
 import { TeamScreen } from '../features/team/team-screen';
 import { useAccount, useLanguage, usePlatform } from '../hooks';
 import type { ScreenProps, TabRoutes } from './routes';
+import { sceneLayout } from './scene';
 import { TabBar } from './tab-bar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
-
-/** A browser only stacks the other tabs behind the open one, where the keyboard could still reach them. */
-function Scene({ children }: { children: ReactNode }): ReactNode {
-  const covered = !useIsFocused() && Platform.OS === 'web';
-  return <View style={covered ? styles.covered : styles.scene}>{children}</View>;
-}
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   const platform = usePlatform();
@@ -35,7 +28,7 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} rail={wide} />}
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      screenLayout={sceneLayout}
       // "Left" puts the bar first in a row, which is the start in either direction.
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     >
@@ -47,8 +40,3 @@ export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactNode {
     </Tab.Navigator>
   );
 }
-
-const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  covered: { flex: 1, ...Platform.select({ web: { visibility: 'hidden' } }) },
-});

@@ -12,26 +12,17 @@ import {
 } from 'react';
 import { BlankScreen, EmptyState, Screen } from '../../design';
 import { describeFailure, useClient, useLanguage, useLive, valueOf } from '../../hooks';
+import { whileFocused } from '../../hooks/in-view';
 import { useProvided } from '../../hooks/services';
 import { useAppNavigation } from '../../navigation/routes';
 import { OnceRead } from '../sync/once-read';
 
 const TaskContext = createContext<{ taskId: string; view: Live<TaskView>; onPhone: boolean } | null>(null);
 
-/** Stands still while its screen is covered, so that a tap on the screen above draws nothing down here. */
-function whileFocused(
-  live: Live<TaskView | undefined>,
-  first: TaskView,
-  navigation: ReturnType<typeof useAppNavigation>,
-): Live<TaskView> {
+/** A task that leaves the phone stays as it was until its screen has made way. */
+function lastKnown(live: Live<TaskView | undefined>, first: TaskView): Live<TaskView> {
   let held = first;
-  return {
-    get: () => (held = (navigation.isFocused() ? live.get() : undefined) ?? held),
-    subscribe(listener) {
-      const stops = [live.subscribe(listener), navigation.addListener('focus', listener)];
-      return () => stops.forEach((stop) => stop());
-    },
-  };
+  return { ...live, get: () => (held = live.get() ?? held) };
 }
 
 /** Gives a screen its task: from the phone if it is there, otherwise from the gateway, to be read only. */
@@ -50,7 +41,7 @@ export function TaskScope({ taskId, children }: { taskId: string; children: Reac
   const fetched = stub ? undefined : read.data;
   const scope = useMemo(() => {
     const first = live.get() ?? fetched;
-    return first && { taskId, onPhone, view: whileFocused(live, first, navigation) };
+    return first && { taskId, onPhone, view: whileFocused(lastKnown(live, first), navigation) };
   }, [taskId, onPhone, live, fetched, navigation]);
 
   // The tap is answered with an empty frame, and the screen is drawn into it in slices that hold nothing up.
