@@ -11,7 +11,7 @@ interface StackProps extends ViewProps {
 
 /** Children one under another. */
 export function Stack({ gap = 'sm', grow, style, ...rest }: StackProps): ReactNode {
-  return <View style={[gap !== 'none' && { gap: space[gap] }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gap !== 'none' && gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
 /** Children side by side, from the start of the line. */
@@ -34,6 +34,10 @@ export function Directed({
     <View style={[styles.grow, { direction: dir }, style]} {...rest} />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

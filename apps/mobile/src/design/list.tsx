@@ -63,6 +63,8 @@ function Cell({ index, onLayout, ...rest }: ViewProps & { index: number }): Reac
 
 const lineKey = (line: Line<unknown>): string => line.key;
 const lineKind = (line: Line<unknown>): string => line.kind;
+/** A phone's default. A browser's is twice as far, which draws three screenfuls before the list can be used. */
+const drawAheadDp = 250;
 // Holding the visible rows still would hide a new emergency above the top edge.
 const unanchored = { disabled: true };
 
@@ -117,6 +119,7 @@ export function List<Item>({
     <FlashList
       ref={list}
       data={lines}
+      drawDistance={drawAheadDp}
       CellRendererComponent={Cell}
       keyExtractor={lineKey}
       getItemType={lineKind}

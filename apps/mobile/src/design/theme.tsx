@@ -1,7 +1,7 @@
 import type { Language } from '@emt/domain';
 import { directionOf } from '@emt/i18n';
 import { createContext, use, useMemo, type ReactNode } from 'react';
-import { Platform, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 import { fontSizes, palettes, size, type Palette } from './tokens';
 
 export interface Theme {
@@ -25,12 +25,12 @@ function createTheme(dark: boolean, language: Language, fontFamily: string | und
     dark,
     colors: palettes[dark ? 'dark' : 'light'],
     direction,
-    type: {
+    type: StyleSheet.create({
       title: face(fontSizes.title, '600'),
       heading: face(fontSizes.heading, '600'),
       body: face(fontSizes.body, '400'),
       caption: face(fontSizes.caption, '400'),
-    },
+    }),
   };
 }
 
