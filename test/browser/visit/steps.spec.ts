@@ -181,6 +181,7 @@ test('among 34 elevators a scan leads straight to its checklist, and the list sh
 
   await phone.tap('common.back');
   await expect(phone.row('step.scan')).toContainText('2 of 34');
+  await expect(phone.named('Lift')).toContainText(/Lift 9.*1 of 2 answered/);
   await phone.row('step.checklist').click();
   await expect(phone.named('Lift')).toContainText(/Lift 9.*1 of 2 answered/);
   await phone.field('elevator.search').fill('٢١');

@@ -38,6 +38,7 @@ export function ElevatorPicker({ value, onChange, error, compact }: ElevatorPick
       {!compact && <Text strong>{choice.label}</Text>}
       <Rows>
         <Row
+          start={compact && <Text color="quiet">{choice.label}</Text>}
           title={elevators.find(({ id }) => id === value)?.label ?? t('elevator.choose')}
           onPress={() => setQuery('')}
         />

@@ -1,11 +1,13 @@
+import type { TaskFile } from '@emt/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import { memo, type ReactNode } from 'react';
 import { EmptyState, Indicator, Row, Rows, Screen, Section } from '../../design';
 import { useLanguage } from '../../hooks';
 import { useAppNavigation, type VisitRoutes } from '../../navigation/routes';
-import { progressOf, type ElevatorProgress } from '../visit/progress';
+import { isUnfinished, progressOf, type ElevatorProgress } from '../visit/progress';
 import { useTaskId, useTaskValue } from '../visit/task-scope';
 import { ElevatorBadges } from './elevator-badges';
+import { byStage } from './stages';
 
 interface ElevatorRowProps extends Pick<VisitRoutes['Elevators'], 'opens'> {
   elevator: ElevatorProgress;
@@ -16,7 +18,8 @@ export const ElevatorRow = memo(function ElevatorRow({ elevator, opens }: Elevat
   const navigation = useAppNavigation();
   const taskId = useTaskId();
   const total = useTaskValue(({ file }) => progressOf(file).required);
-  const counts = opens === 'Checklist' && total > 0;
+  // "Verified" alone would read as done.
+  const counts = opens === 'Checklist' ? total > 0 : elevator.verified && isUnfinished(elevator);
   return (
     <Row
       title={elevator.label}
@@ -32,12 +35,19 @@ export const ElevatorRow = memo(function ElevatorRow({ elevator, opens }: Elevat
 
 const listedAtMost = 3;
 
-/** The first few of a task's elevators, each leading to its history. */
+/** A list that is cut short shows the work at hand. One that fits keeps its order. */
+function summaryOrder(file: TaskFile): ElevatorProgress[] {
+  const { mentioned, required } = progressOf(file);
+  if (mentioned.length <= listedAtMost) return mentioned;
+  return byStage(mentioned, required).flatMap(({ members }) => members);
+}
+
+/** A few of a task's elevators, each leading to its history. */
 export const ElevatorSummary = memo(function ElevatorSummary(): ReactNode {
   const { t, format } = useLanguage();
   const navigation = useAppNavigation();
   const taskId = useTaskId();
-  const elevators = useTaskValue(({ file }) => progressOf(file).mentioned);
+  const elevators = useTaskValue(({ file }) => summaryOrder(file));
   return (
     <Section title={t('preview.elevators')}>
       <Rows>

@@ -4,18 +4,12 @@ import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { NoMatches } from '../tasks/no-matches';
 import { useGradually } from '../visit/pacing';
-import { isUnfinished, progressOf, type ElevatorProgress } from '../visit/progress';
+import { progressOf } from '../visit/progress';
 import { stepIcons, useSteps } from '../visit/steps';
 import { useTaskValue, useWorkBarred } from '../visit/task-scope';
 import { ElevatorRow } from './elevator-rows';
 import { findElevators, searchedFrom } from './find-elevators';
-
-const stages = ['started', 'untouched', 'finished'] as const;
-
-function stageOf(elevator: ElevatorProgress, required: number): (typeof stages)[number] {
-  if (elevator.verified) return isUnfinished(elevator) ? 'started' : 'finished';
-  return elevator.missingKeys.length < required ? 'started' : 'untouched';
-}
+import { byStage } from './stages';
 
 /** A task's elevators by what is left of each. The quickest way to the right one is to scan it. */
 export function ElevatorsScreen({ route }: ScreenProps<'Elevators'>): ReactNode {
@@ -31,10 +25,7 @@ export function ElevatorsScreen({ route }: ScreenProps<'Elevators'>): ReactNode 
   const query = useDeferredValue(typed);
 
   const found = findElevators(elevators, query);
-  const sections = stages.map((stage) => ({
-    stage,
-    members: found.filter((each) => stageOf(each, required) === stage),
-  }));
+  const sections = byStage(found, required);
   const drawn = new Set(sections.flatMap(({ members }) => members).slice(0, useGradually(found.length, 4)));
   const scan = { label: t('step.scan'), icon: stepIcons.scan, onPress: () => take({ kind: 'scan' }) };
 
