@@ -8,6 +8,44 @@ const heading = ({ page }: Phone, name: string) => page.getByRole('heading', { n
 const inDialog = ({ page }: Phone, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true });
 
+test('the app opens on Approvals for a supervisor, unless they have a visit of their own to make', async ({
+  gateway,
+  team,
+  openPhone,
+}) => {
+  // Someone must be there to approve that visit.
+  await gateway.erp.save('employees', { ...team.colleague, role: 'supervisor', supervisorId: null });
+  await gateway.erp.save('employees', { ...team.supervisor, supervisorId: team.colleague.id });
+  const phone = await openPhone({ as: team.supervisor });
+  await expect(phone.text('approvals.none')).toBeVisible();
+  await phone.page.reload();
+  await expect(phone.text('approvals.none')).toBeVisible();
+
+  await team.addTask({ assigneeId: team.supervisor.id });
+  await phone.tab('tab.Tasks').click();
+  await named(phone, 'Sync now').click();
+  await expect(named(phone, team.client.name)).toBeVisible();
+  await phone.page.reload();
+  await named(phone, team.client.name).click();
+  await expect(heading(phone, team.client.name)).toBeVisible();
+});
+
+test('a review leads with the unsafe elevator, and with its gravest finding', async ({
+  gateway,
+  team,
+  openPhone,
+}) => {
+  const task = await team.addTask({ elevatorIds: [team.liftA.id, team.liftB.id] });
+  await submitVisit(gateway, await gateway.signIn(team.technician.employeeCode), task, ({ record }) => [
+    record('finding', { elevatorId: team.liftB.id, component: 'pit', severity: 'advisory' }),
+    record('finding', { elevatorId: team.liftB.id, component: 'ropes', severity: 'unsafe' }),
+  ]);
+  const phone = await openPhone({ as: team.supervisor });
+  await phone.review(team.client.name);
+  await expect(named(phone, 'answered')).toHaveText([/Lift B.*Unsafe/, /Lift A/]);
+  await expect(phone.page.getByText(/^(Pit|Ropes)$/)).toHaveText(['Ropes', 'Pit']);
+});
+
 test('exceptions come first and say why, and each decision leads on to the next task', async ({
   gateway,
   team,
@@ -152,6 +190,8 @@ test('Today shows progress, unacknowledged emergencies, held tasks and silent ph
   );
 
   const desk = await openPhone({ as: team.supervisor, size: sizes.wide });
+  await expect(desk.tab('tab.Approvals')).toHaveAttribute('aria-selected', 'true');
+  await desk.tab('tab.Tasks').click();
   await desk.button('tasks.seeTeam').click();
   await expect(desk.text('team.progress', { done: 1, total: 3 })).toBeVisible();
   await expect(named(desk, 'Stuck Hotel')).toContainText('Not acknowledged');

@@ -1,6 +1,7 @@
 import type { AnswerValue, Finding, MediaItem, Part, Signature } from '../model/evidence';
 import type { ChecklistItem } from '../model/records';
 import type { ReportSubject } from '../model/task-file';
+import { severities } from '../model/vocabulary';
 import type { Point } from '../rules/geofence';
 
 // What the client reads, in no language yet. It has no place for flags, distances, return reasons, or task and
@@ -28,6 +29,15 @@ export interface ReportFinding extends Pick<
 
 /** An earlier report told of it in full, so this one only names it. */
 export const isStillOpen = ({ earlier, fixedAt }: ReportFinding): boolean => earlier && fixedAt === null;
+
+type Graded = Pick<ReportFinding, 'fixedAt' | 'severity'>;
+
+/** 0 once it is fixed, and otherwise higher the graver it is. */
+export const urgencyOf = ({ fixedAt, severity }: Graded): number =>
+  fixedAt ? 0 : severities.indexOf(severity) + 1;
+
+/** Orders the gravest first and the fixed last. */
+export const byUrgency = (a: Graded, b: Graded): number => urgencyOf(b) - urgencyOf(a);
 
 export interface ReportElevator {
   id: string;

@@ -1,15 +1,9 @@
-import { severities } from '@emt/domain';
 import { answerText } from '@emt/i18n';
 import type { LogbookJob } from '../job';
 import type { LayoutData } from './typesetter';
 import type { Wording } from './wording';
 
 type Finding = LogbookJob['findings'][number];
-
-const urgency = ({ fixedAt, severity }: Finding): number => (fixedAt ? -1 : severities.indexOf(severity));
-
-/** Orders the gravest first and the fixed last. */
-export const byUrgency = (a: Finding, b: Finding): number => urgency(b) - urgency(a);
 
 export function findingData(finding: Finding, wording: Wording): LayoutData {
   const { t, format, label } = wording;

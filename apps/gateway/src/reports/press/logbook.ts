@@ -1,7 +1,7 @@
-import { isHealthy, type ChecklistItem, type PastVisit } from '@emt/domain';
+import { byUrgency, isHealthy, type ChecklistItem, type PastVisit } from '@emt/domain';
 import { answerText, rangeText } from '@emt/i18n';
 import type { LogbookJob } from '../job';
-import { byUrgency, findingData } from './findings';
+import { findingData } from './findings';
 import type { LayoutData } from './typesetter';
 import type { Wording } from './wording';
 

@@ -1,4 +1,5 @@
 import {
+  byUrgency,
   isStillOpen,
   signatureBox,
   signaturePath,
@@ -11,7 +12,7 @@ import {
 import { durationText, momentsOf } from '@emt/i18n';
 import type { ReportJob } from '../job';
 import { checklistData } from './checklist';
-import { byUrgency, findingData } from './findings';
+import { findingData } from './findings';
 import type { LayoutData, Photos } from './typesetter';
 import type { Wording } from './wording';
 

@@ -1,6 +1,8 @@
 import {
+  byUrgency,
   isStillOpen,
   labelIn,
+  urgencyOf,
   type Report,
   type ReportElevator,
   type ReportLine,
@@ -67,6 +69,7 @@ const ElevatorPlate = memo(function ElevatorPlate({ elevator, media }: ElevatorP
   const [open, setOpen] = useState(false);
   const { label, checklist, scan, findings, outOfService } = elevator;
   const done = checklist.filter((line) => line.value !== null).length;
+  const unsafe = findings.some(({ severity, fixedAt }) => severity === 'unsafe' && fixedAt === null);
   return (
     <Rows>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
@@ -75,12 +78,13 @@ const ElevatorPlate = memo(function ElevatorPlate({ elevator, media }: ElevatorP
           detail={t('preview.answered', { done, total: checklist.length })}
           end={<Icon icon={open ? ChevronUp : ChevronDown} color="quiet" size={20} />}
         >
-          <ElevatorBadges verified={scan !== null} outOfService={outOfService} />
+          <ElevatorBadges verified={scan !== null} outOfService={outOfService} unsafe={unsafe} />
         </Row>
       </Touchable>
       {open && <Lines lines={checklist} />}
       {findings
         .filter((finding) => !isStillOpen(finding))
+        .sort(byUrgency)
         .map((finding) => (
           <FindingFacts key={finding.id} finding={finding} fixed={finding.fixedAt !== null} media={media} />
         ))}
@@ -89,13 +93,19 @@ const ElevatorPlate = memo(function ElevatorPlate({ elevator, media }: ElevatorP
   );
 });
 
-/** Each elevator with its findings. Its answers unfold on a tap, so a tower's thousand are never drawn at once. */
+const worstOf = ({ findings }: ReportElevator): number => Math.max(0, ...findings.map(urgencyOf));
+
+/**
+ * Each elevator with its findings, the gravest first. Its answers unfold on a tap, so a tower's thousand are never
+ * drawn at once.
+ */
 export function ReportElevators({ report }: { report: Report }): ReactNode {
   const { t } = useLanguage();
-  const drawn = useGradually(report.elevators.length, 3);
+  const elevators = [...report.elevators].sort((a, b) => worstOf(b) - worstOf(a));
+  const drawn = useGradually(elevators.length, 3);
   return (
     <Section title={t('preview.elevators')}>
-      {report.elevators.slice(0, drawn).map((elevator) => (
+      {elevators.slice(0, drawn).map((elevator) => (
         <ElevatorPlate key={`${report.taskId} ${elevator.id}`} elevator={elevator} media={report.media} />
       ))}
     </Section>

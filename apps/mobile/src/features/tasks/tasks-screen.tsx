@@ -26,6 +26,7 @@ import { useAppNavigation } from '../../navigation/routes';
 import { OnceLoaded } from '../sync/once-loaded';
 import { useSyncNow } from '../sync/sync-now';
 import { SyncStrips } from '../sync/sync-strips';
+import { useFirstTab } from './first-tab';
 import { NoMatches } from './no-matches';
 import { NothingOpen } from './nothing-open';
 import { matching, taskSearchKey } from './search';
@@ -71,6 +72,7 @@ export function TasksScreen(): ReactNode {
   const navigation = useAppNavigation();
   const openTask = useOpenTask();
   const syncNow = useSyncNow();
+  useFirstTab();
   const [segment, setSegment] = useState<Segment>('active');
   /** Null while the search bar is closed. */
   const [typed, setTyped] = useState<string | null>(null);
