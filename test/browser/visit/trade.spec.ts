@@ -34,6 +34,7 @@ test('an emergency reaches WhatsApp, and its clock runs from one tap to the next
   await phone.tap('moment.restoredAt');
   await expect(clock).toBeHidden();
   await phone.finish(team.liftA.qrCode);
+  await expect(phone.text('visit.submittedUnsent')).toBeVisible();
   await phone.row('preview.report').click();
   await phone.sees('Response times');
   await phone.sees('Passengers released');
@@ -43,6 +44,21 @@ test('an emergency reaches WhatsApp, and its clock runs from one tap to the next
     status: 'awaiting_approval',
     milestones: [{ kind: 'acknowledged' }, { kind: 'released' }, { kind: 'restored' }],
   });
+  await phone.tap('common.back');
+  await expect(phone.text('visit.submittedDetail')).toBeVisible();
+});
+
+test('the preview of an emergency asks whether the elevator runs again, until that is recorded', async ({
+  openVisit,
+}) => {
+  const { phone, erpHas } = await openVisit({ visitType: 'emergency' });
+  await phone.tap('step.acknowledge');
+  await phone.arrive();
+  await phone.row('step.report').click();
+  await expect(phone.text('emergency.runsAgain')).toBeVisible();
+  await phone.tap('moment.restoredAt');
+  await expect(phone.text('emergency.runsAgain')).toBeHidden();
+  await erpHas({ milestones: [{ kind: 'acknowledged' }, { kind: 'restored' }] });
 });
 
 test('bad answers become findings, and an unsafe one raised offline alerts the supervisor and the client', async ({
@@ -185,7 +201,7 @@ test('parts and a signature taken offline go into the report and to the ERP', as
   await phone.field('parts.quantity').fill('২,৫');
   await phone.tap('parts.add');
   await expect(phone.field('parts.name')).toBeEmpty();
-  await phone.tap('common.back');
+  await phone.tap('common.done');
 
   await phone.row('signature.title').click();
   await phone.field('signature.name').fill('Abu Fahd');

@@ -6,6 +6,7 @@ export const common = {
   'common.cancel': { en: 'Cancel', ar: 'إلغاء', bn: 'বাতিল', ml: 'റദ്ദാക്കുക' },
   'common.close': { en: 'Close', ar: 'إغلاق', bn: 'বন্ধ করুন', ml: 'അടയ്ക്കുക' },
   'common.save': { en: 'Save', ar: 'حفظ', bn: 'সংরক্ষণ করুন', ml: 'സേവ് ചെയ്യുക' },
+  'common.done': { en: 'Done', ar: 'تم', bn: 'হয়ে গেছে', ml: 'കഴിഞ്ഞു' },
   'common.delete': { en: 'Delete', ar: 'حذف', bn: 'মুছুন', ml: 'നീക്കുക' },
   'common.dismiss': { en: 'Dismiss', ar: 'إخفاء', bn: 'সরিয়ে দিন', ml: 'ഒഴിവാക്കുക' },
   'common.retry': { en: 'Try again', ar: 'إعادة المحاولة', bn: 'আবার চেষ্টা করুন', ml: 'വീണ്ടും ശ്രമിക്കുക' },

@@ -3,6 +3,18 @@ import type { Messages } from '../message';
 /** Emergencies, findings, holds, an elevator's history, parts and the signature. */
 export const trade = {
   'emergency.sinceReported': { en: 'Since the call', ar: 'منذ البلاغ', bn: 'খবর আসার পর', ml: 'കഴിഞ്ഞ സമയം' },
+  'emergency.runsAgain': {
+    en: 'Is the elevator running again?',
+    ar: 'هل عاد المصعد إلى العمل؟',
+    bn: 'লিফট কি আবার চলছে?',
+    ml: 'ലിഫ്റ്റ് വീണ്ടും ഓടുന്നുണ്ടോ?',
+  },
+  'emergency.runsAgainDetail': {
+    en: 'If it is, record that before you submit.',
+    ar: 'إن كان كذلك فسجّله قبل الإرسال.',
+    bn: 'চললে জমা দেওয়ার আগে তা জানান।',
+    ml: 'ഉണ്ടെങ്കിൽ സമർപ്പിക്കും മുമ്പ് അത് രേഖപ്പെടുത്തുക.',
+  },
   'emergency.outOfService': {
     en: 'The elevator is marked as out of service.',
     ar: 'المصعد مسجَّل خارج الخدمة.',

@@ -49,6 +49,12 @@ export const visit = {
     bn: 'সুপারভাইজার ফেরত দিলে তবেই এটি বদলানো যাবে।',
     ml: 'സൂപ്പർവൈസർ തിരിച്ചയച്ചാലേ ഇനി മാറ്റാനാകൂ.',
   },
+  'visit.submittedUnsent': {
+    en: 'Not all of it has been sent yet. It is saved on this device, and goes by itself.',
+    ar: 'لم يكتمل الإرسال بعد. العمل محفوظ على هذا الجهاز وسيُرسل تلقائيًا.',
+    bn: 'সবটা এখনও পাঠানো হয়নি। এটি এই ডিভাইসে সংরক্ষিত আছে, নিজে থেকেই চলে যাবে।',
+    ml: 'മുഴുവനും അയച്ചിട്ടില്ല. ഈ ഉപകരണത്തിൽ സേവ് ചെയ്തിട്ടുണ്ട്, തനിയെ അയയ്ക്കും.',
+  },
   'visit.completed': {
     en: 'Approved, and now read-only',
     ar: 'اعتُمدت وأصبحت للقراءة فقط',
@@ -165,6 +171,12 @@ export const visit = {
     ar: 'سبق إنجاز {{elevator}}',
     bn: '{{elevator}} আগেই শেষ হয়েছে',
     ml: '{{elevator}} നേരത്തേ കഴിഞ്ഞു',
+  },
+  'scan.tryAnother': {
+    en: 'Scan the label of an elevator in this task.',
+    ar: 'امسح ملصق أحد مصاعد هذه المهمة.',
+    bn: 'এই কাজের কোনো লিফটের লেবেল স্ক্যান করুন।',
+    ml: 'ഈ ജോലിയിലെ ലിഫ്റ്റിന്റെ ലേബൽ സ്കാൻ ചെയ്യുക.',
   },
   'scan.unknown': { en: 'Unknown code', ar: 'رمز غير معروف', bn: 'অজানা কোড', ml: 'അറിയാത്ത കോഡ്' },
   'scan.torchOn': { en: 'Turn the torch on', ar: 'تشغيل الكشاف', bn: 'টর্চ জ্বালান', ml: 'ടോർച്ച് തെളിക്കുക' },

@@ -1,5 +1,6 @@
 import { limits, onTime, parseDecimal, partFields, subjectOf } from '@emt/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -39,7 +40,7 @@ export function PartsScreen(): ReactNode {
       elevatorId: soleElevatorId(file) ?? null,
     },
   });
-  useLeaveGuard(formState.isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
   const parts = onTime(file.parts);
   const { elevators } = subjectOf(file);
 
@@ -48,12 +49,13 @@ export function PartsScreen(): ReactNode {
     Keyboard.dismiss();
     reset();
   });
+  const main =
+    parts.length > 0 && !formState.isDirty
+      ? { icon: Check, label: t('common.done'), onPress: leave }
+      : { icon: Plus, label: t('parts.add'), onPress: add };
 
   return (
-    <Screen
-      title={t('parts.title')}
-      footer={<Button kind="main" icon={Plus} label={t('parts.add')} busy={busy} onPress={add} />}
-    >
+    <Screen title={t('parts.title')} footer={<Button kind="main" busy={busy} {...main} />}>
       {parts.length > 0 && (
         <Rows>
           {parts.map((part) => (

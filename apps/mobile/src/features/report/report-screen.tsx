@@ -5,6 +5,7 @@ import { useRef, type ReactNode } from 'react';
 import { Button, Screen } from '../../design';
 import { describeFailure, useAccount, useClient, useCommand, useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
+import { RestoreReminder } from '../emergency/restore-reminder';
 import { WorkNote } from '../task-detail/work-note';
 import type { Autosave } from '../visit/autosave';
 import { useSettled } from '../visit/settled';
@@ -61,6 +62,7 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactNode {
       {editable ? (
         <>
           <MissingList />
+          <RestoreReminder />
           <WorkNote flushRef={flushNote} />
         </>
       ) : (

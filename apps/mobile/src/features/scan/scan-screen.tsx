@@ -19,10 +19,14 @@ const matchShownMs = 900;
 function noticeOf(
   { result, elevatorLabel: elevator }: Verdict,
   { t }: Wording,
-): { tone: Tone; title: string } {
+): { tone: Tone; title: string; detail?: string } {
   if (result === 'match') return { tone: 'good', title: t('scan.match', { elevator }) };
   if (result === 'again') return { tone: 'brand', title: t('scan.again', { elevator }) };
-  return { tone: 'caution', title: t(result === 'mismatch' ? 'failure.unknown_elevator' : 'scan.unknown') };
+  return {
+    tone: 'caution',
+    title: t(result === 'mismatch' ? 'failure.unknown_elevator' : 'scan.unknown'),
+    detail: t('scan.tryAnother'),
+  };
 }
 
 function Sights(): ReactNode {

@@ -1,6 +1,7 @@
 import type { TaskView } from '@emt/client';
 import { actionOf, activeHold, checkAssignee, nameOf } from '@emt/domain';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps, ReactNode } from 'react';
 import { Banner } from '../../design';
@@ -11,13 +12,20 @@ import { useEditable, useTask } from '../visit/task-scope';
 
 const lines = (...texts: (string | null)[]): string => texts.filter(Boolean).join('\n');
 
-function standingOf({ file, actor }: TaskView, { t }: Wording): ComponentProps<typeof Banner> | null {
+function standingOf({ file, actor, sync }: TaskView, { t }: Wording): ComponentProps<typeof Banner> | null {
   const refusal = checkAssignee(file, actor);
   const change = file.statusChanges.at(-1);
   if (file.status === 'completed') return { tone: 'good', title: t('visit.completed') };
   if (refusal) return { tone: 'caution', ...describeFailure(t, refusal.reason) };
   if (file.status === 'awaiting_approval')
-    return { tone: 'good', title: t('visit.submitted'), detail: t('visit.submittedDetail') };
+    return sync === 'saved'
+      ? {
+          tone: 'caution',
+          icon: CloudUpload,
+          title: t('visit.submitted'),
+          detail: t('visit.submittedUnsent'),
+        }
+      : { tone: 'good', title: t('visit.submitted'), detail: t('visit.submittedDetail') };
   if (!change || actionOf(change) !== 'return') return null;
   return {
     tone: 'caution',
