@@ -4,7 +4,7 @@ import type { Db } from '../db/connection';
 import { DatabaseUnavailable } from '../db/database';
 import type { Failure, QueuedDelivery } from './delivery';
 import { failureOf, pauseMsFor } from './meta-errors';
-import { recordFailure } from './outcomes';
+import { recordOutcomes } from './outcomes';
 import { waking } from './queue';
 import { timeoutsMs, type WhatsApp } from './whatsapp';
 
@@ -52,7 +52,7 @@ export async function attachPdf(needs: Needs, delivery: QueuedDelivery): Promise
   const prepared = await prepare(needs, delivery);
   const nowMs = needs.clock.nowMs();
   await needs.database.transaction(async (db) => {
-    if ('failure' in prepared) return recordFailure(db, delivery, prepared.failure, new Date(nowMs));
+    if ('failure' in prepared) return recordOutcomes(db, [{ delivery, ...prepared }], new Date(nowMs));
     const next =
       'document' in prepared
         ? sql`document = ${JSON.stringify(prepared.document)}, due_at = ${new Date(nowMs)}`

@@ -14,25 +14,39 @@ const expiriesAtOnce = 500;
 /** Not `= 'pending'`, which would let the planner search the queue's whole index for one id. */
 const isPending = sql`state < 'sent'`;
 
-/** A webhook may have come before Meta's reply was recorded, so the state is never lowered. */
-export function recordSent(db: Db, delivery: QueuedDelivery, messageId: string, now: Date): Promise<void> {
-  const change = sql`
-    update deliveries set state = greatest(state, 'sent'), message_id = ${messageId}, updated_at = ${now}
-    where id = ${delivery.id} and resends = ${delivery.resends}`;
-  return changeDeliveries(db, [delivery.taskId], change, now);
+/** What became of one try. */
+export type Outcome = { delivery: QueuedDelivery } & ({ messageId: string } | { failure: Failure });
+
+function nextState({ delivery: { id, resends, tries }, ...outcome }: Outcome, now: Date): object {
+  if ('messageId' in outcome) return { id, resends, state: 'sent', ...outcome };
+  const delayMs = canNeverGo(outcome.failure) ? undefined : retryDelaysMs[tries];
+  const next =
+    delayMs === undefined ? { state: 'failed', ...outcome } : { dueAt: new Date(now.getTime() + delayMs) };
+  return { id, resends, tries: tries + 1, ...next };
 }
 
-/** Counts a try, and either sets the time of the next or marks the delivery failed. */
-export function recordFailure(db: Db, delivery: QueuedDelivery, failure: Failure, now: Date): Promise<void> {
-  const delayMs = canNeverGo(failure) ? undefined : retryDelaysMs[delivery.tries];
-  const next =
-    delayMs === undefined
-      ? sql`state = 'failed', failure = ${JSON.stringify(failure)}`
-      : sql`due_at = ${new Date(now.getTime() + delayMs)}`;
+/**
+ * A failure counts a try, and either sets the time of the next or marks the delivery failed. A webhook may have
+ * come before Meta's reply was recorded, so a state is never lowered, and a failure counts only while it is pending.
+ */
+export async function recordOutcomes(db: Db, outcomes: readonly Outcome[], now: Date): Promise<void> {
+  if (outcomes.length === 0) return;
   const change = sql`
-    update deliveries set ${next}, tries = ${delivery.tries + 1}, updated_at = ${now}
-    where id = ${delivery.id} and resends = ${delivery.resends} and ${isPending}`;
-  return changeDeliveries(db, [delivery.taskId], change, now);
+    update deliveries d set state = greatest(d.state, next.state), message_id = coalesce(next.message_id, d.message_id),
+      failure = coalesce(next.failure, d.failure), tries = coalesce(next.tries, d.tries),
+      due_at = coalesce(next.due_at, d.due_at), updated_at = ${now}
+    from ${rowsOf(
+      'deliveries',
+      outcomes.map((outcome) => nextState(outcome, now)),
+    )} next
+    where d.id = any(${outcomes.map(({ delivery }) => delivery.id)}) and d.id = next.id and d.resends = next.resends
+      and (next.state = 'sent' or d.${isPending})`;
+  await changeDeliveries(
+    db,
+    outcomes.map(({ delivery }) => delivery.taskId),
+    change,
+    now,
+  );
 }
 
 export type Sending = Pick<QueuedDelivery, 'id' | 'taskId' | 'tries' | 'resends'>;

@@ -7,8 +7,8 @@ import type { Failure } from './delivery';
 import { escalateDue } from './emergencies';
 import { messageOf } from './message';
 import { failureOf, pauseMsFor, recipientThrottled } from './meta-errors';
-import { expireOverdue, recordFailure, recordSent } from './outcomes';
-import { endTurn, takeTurns, type Spent, type Turn } from './turns';
+import { expireOverdue, recordOutcomes, type Outcome } from './outcomes';
+import { endTurns, takeTurns, type Spent, type Turn } from './turns';
 import type { WhatsApp } from './whatsapp';
 
 export type SenderNeeds = Pick<Context, 'clock' | 'database' | 'log' | 'reports' | 'settings'> & {
@@ -34,6 +34,7 @@ export function createSender(needs: SenderNeeds, stopping: AbortSignal, onFinish
   const printing = new Set<Promise<void>>();
   let pausedUntilMs = 0;
   let recording: Promise<unknown> = Promise.resolve();
+  const unrecorded: { turn: Turn; spent: Spent; outcome?: Outcome }[] = [];
 
   function track(underWay: Set<Promise<void>>, work: Promise<void>): void {
     const tracked = work
@@ -58,14 +59,21 @@ export function createSender(needs: SenderNeeds, stopping: AbortSignal, onFinish
     }
   }
 
-  /** One at a time, so that a burst of replies takes one connection from the pool that requests use. */
-  function record(turn: Turn, spent: Spent, writeOutcome?: (db: Db) => Promise<void>): Promise<void> {
-    const recorded = recording.then(() =>
-      persist(async (db) => {
-        await writeOutcome?.(db);
-        await endTurn(db, turn, spent, now());
-      }),
-    );
+  /** The replies that come during one write share the next, so a burst takes one connection and few commits. */
+  function record(turn: Turn, spent: Spent, outcome?: Outcome): Promise<void> {
+    unrecorded.push({ turn, spent, outcome });
+    const recorded = recording.then(async () => {
+      const ends = unrecorded.splice(0);
+      if (ends.length === 0) return;
+      await persist(async (db) => {
+        await recordOutcomes(
+          db,
+          ends.flatMap((end) => end.outcome ?? []),
+          now(),
+        );
+        await endTurns(db, ends, now());
+      });
+    });
     recording = Promise.allSettled([recorded]);
     return recorded;
   }
@@ -73,16 +81,14 @@ export function createSender(needs: SenderNeeds, stopping: AbortSignal, onFinish
   async function send(turn: Turn): Promise<void> {
     const { delivery } = turn;
     if (!delivery) return record(turn, 'nothing');
-    if (!delivery.stillAddressed)
-      return record(turn, 'nothing', (db) => recordFailure(db, delivery, withdrawn, now()));
+    if (!delivery.stillAddressed) return record(turn, 'nothing', { delivery, failure: withdrawn });
 
     const reply = await whatsapp.send(messageOf(delivery, settings.COMPANY_TIME_ZONE));
-    if (reply.ok) return record(turn, 'one', (db) => recordSent(db, delivery, reply.id, now()));
+    if (reply.ok) return record(turn, 'one', { delivery, messageId: reply.id });
     log.warn({ deliveryId: delivery.id, metaCode: reply.code }, 'WhatsApp did not take a message');
     if (reply.code === recipientThrottled) return record(turn, 'all');
     const pauseMs = pauseMsFor(reply.code);
-    if (!pauseMs)
-      return record(turn, 'one', (db) => recordFailure(db, delivery, failureOf(reply.code), now()));
+    if (!pauseMs) return record(turn, 'one', { delivery, failure: failureOf(reply.code) });
     pausedUntilMs = Math.max(pausedUntilMs, clock.nowMs() + pauseMs);
     return record(turn, 'nothing');
   }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../db/connection';
+import { rowsOf } from '../db/statements';
 import type { Settings } from '../settings';
 import { stillAddressed } from './audiences';
 import type { QueuedDelivery } from './delivery';
@@ -53,23 +54,36 @@ export async function takeTurns(settings: Settings, db: Db, count: number, now: 
 /** What a turn cost the recipient's allowance: one message, nothing, or by Meta's word all that was left. */
 export type Spent = 'one' | 'nothing' | 'all';
 
-/** Frees the recipient and works out when they are next due, within a transaction. */
-export async function endTurn(db: Db, turn: Turn, spent: Spent, now: Date): Promise<void> {
-  const owedMs = Math.max(0, turn.repaidAt.getTime() - now.getTime());
+function pacingAfter({ recipient, lease, repaidAt }: Turn, spent: Spent, now: Date): object {
+  const owedMs = Math.max(0, repaidAt.getTime() - now.getTime());
   const debtMs = { nothing: owedMs, one: owedMs + intervalMs, all: burst * intervalMs }[spent];
   const after = (delayMs: number): Date => new Date(now.getTime() + Math.max(0, delayMs));
-  const { rows: held } = await sql`
-    update recipients
-    set lease = null, repaid_at = ${after(debtMs)}, free_at = ${after(debtMs - (burst - 1) * intervalMs)}
-    where recipient = ${turn.recipient} and lease = ${turn.lease} returning recipient`.execute(db);
-  if (held.length === 0) return;
+  return { recipient, lease, repaidAt: after(debtMs), freeAt: after(debtMs - (burst - 1) * intervalMs) };
+}
 
-  // A statement of its own, begun with the row locked, so that it sees every delivery whose wake-up is already spent.
+/** Frees the recipients and works out when each is next due, within a transaction. They are locked in order. */
+export async function endTurns(
+  db: Db,
+  ends: readonly { turn: Turn; spent: Spent }[],
+  now: Date,
+): Promise<void> {
+  const { rows: held } = await sql<Pick<Turn, 'recipient'>>`
+    update recipients r set lease = null, repaid_at = next.repaid_at, free_at = next.free_at
+    from ${rowsOf(
+      'recipients',
+      ends.map(({ turn, spent }) => pacingAfter(turn, spent, now)),
+    )} next
+    where r.recipient = next.recipient and r.lease = next.lease and r.recipient = any(array(
+      select recipient from recipients where recipient = any(${ends.map(({ turn }) => turn.recipient)})
+      order by recipient for no key update))
+    returning r.recipient`.execute(db);
+
+  // A statement of its own, begun with the rows locked, so that it sees every delivery whose wake-up is already spent.
   const pending = sql`deliveries where recipient = recipients.recipient and state = 'pending'`;
   await sql`
     update recipients set
       urgent = coalesce((select urgent from ${pending} order by urgent desc, seq limit 1), false),
       due_at = case when exists (select from next_delivery(recipients.recipient, ${now})) then free_at else (
         select min(greatest(due_at, recipients.free_at)) from ${pending} and due_at > ${now}) end
-    where recipient = ${turn.recipient}`.execute(db);
+    where recipient = any(${held.map(({ recipient }) => recipient)})`.execute(db);
 }
