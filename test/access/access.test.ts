@@ -1,4 +1,4 @@
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { entryKinds } from '@emt/domain';
 import { afterAll, expect, test } from 'vitest';
 import { password } from '../support/api';
@@ -9,13 +9,14 @@ import { startGateway } from '../support/gateway';
 import { createCast } from './cast';
 
 const served = new Set<string>();
-subscribe('fastify.initialization', ({ fastify }) =>
+const listRoutes = ({ fastify }) =>
   fastify.addHook('onRoute', ({ method, url }) => {
     for (const each of [method].flat()) if (each !== 'HEAD') served.add(`${each} ${url}`);
-  }),
-);
+  });
 
+subscribe('fastify.initialization', listRoutes);
 const gateway = await startGateway({ clock: createFakeClock() });
+unsubscribe('fastify.initialization', listRoutes);
 afterAll(() => gateway.stop());
 
 const { team, callers, addTask, bystander } = await createCast(gateway);

@@ -4,9 +4,10 @@ import { createTeam, template } from '../../../../../test/support/company';
 import { entriesFor, submitVisit } from '../../../../../test/support/entries';
 import { erpKey } from '../../../../../test/support/environment';
 import { startGateway, type TestGateway } from '../../../../../test/support/gateway';
-import { hashPassword } from '../../accounts/passwords';
+import * as passwords from '../../accounts/passwords';
 
-vi.mock('../../accounts/passwords', { spy: true });
+const hashPassword = vi.spyOn(passwords, 'hashPassword');
+afterAll(() => hashPassword.mockRestore());
 
 let gateway: TestGateway;
 beforeAll(async () => {
@@ -89,7 +90,7 @@ describe('a push', () => {
       );
     const before = await writers();
     expect(hashPassword).toHaveBeenCalled();
-    vi.mocked(hashPassword).mockClear();
+    hashPassword.mockClear();
 
     const { erp } = gateway;
     await erp.save('employees', {
