@@ -230,20 +230,21 @@ test('a lost phone is blocked, and unbinding it lets its owner sign in on a new 
   expect((await gateway.login(team.technician.employeeCode, crypto.randomUUID())).status).toBe(200);
 });
 
-test('a failed WhatsApp message says why and is sent again, and the review leads to the elevator', async ({
+test('a failed WhatsApp message shows on Today, says why and is sent again, and the review leads to the elevator', async ({
   gateway,
   team,
   openPhone,
 }) => {
   const to = team.client.whatsappNumber;
   gateway.whatsapp.fail({ to, code: 131026, times: 1 });
-  const { checkIn, start } = entriesFor((await team.addTask()).id);
+  const { id } = await team.addTask();
+  const { checkIn, start } = entriesFor(id);
   await (await gateway.signIn(team.technician.employeeCode)).save(checkIn(), start());
+  await expect.poll(() => gateway.erp.task(id)).toMatchObject({ statusChanges: [{ alertState: 'failed' }] });
 
   const phone = await openPhone({ as: team.supervisor });
   await phone.tab('tab.Team').click();
-  await phone.tab('team.members').click();
-  await named(phone, team.technician.name).click();
+  await expect(phone.text('team.failedAlerts')).toBeVisible();
   await named(phone, team.client.name).click();
   await expect(phone.text('delivery.because.unreachable')).toBeVisible();
   await phone.button('delivery.resend').click();

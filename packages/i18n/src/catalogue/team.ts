@@ -23,6 +23,12 @@ export const team = {
     ml: 'ഏറ്റെടുക്കാത്ത അടിയന്തര ജോലികൾ',
   },
   'team.held': { en: 'Cannot continue', ar: 'تعذّرت متابعتها', bn: 'আটকে থাকা কাজ', ml: 'തുടരാനാകാത്തവ' },
+  'team.failedAlerts': {
+    en: 'WhatsApp alerts that failed',
+    ar: 'تنبيهات واتساب تعذّر إرسالها',
+    bn: 'যে WhatsApp বার্তা যায়নি',
+    ml: 'പോകാത്ത WhatsApp അറിയിപ്പുകൾ',
+  },
   'team.silent': {
     en: 'Phones that have not synced',
     ar: 'هواتف لم تتزامن',

@@ -67,7 +67,8 @@ interface ElevatorPlateProps {
 const ElevatorPlate = memo(function ElevatorPlate({ elevator, media }: ElevatorPlateProps): ReactNode {
   const { t } = useLanguage();
   const [open, setOpen] = useState(false);
-  const { label, checklist, scan, findings, outOfService } = elevator;
+  const { label, checklist, scan, outOfService } = elevator;
+  const findings = [...elevator.findings].sort(byUrgency);
   const done = checklist.filter((line) => line.value !== null).length;
   const unsafe = findings.some(({ severity, fixedAt }) => severity === 'unsafe' && fixedAt === null);
   return (
@@ -84,7 +85,6 @@ const ElevatorPlate = memo(function ElevatorPlate({ elevator, media }: ElevatorP
       {open && <Lines lines={checklist} />}
       {findings
         .filter((finding) => !isStillOpen(finding))
-        .sort(byUrgency)
         .map((finding) => (
           <FindingFacts key={finding.id} finding={finding} fixed={finding.fixedAt !== null} media={media} />
         ))}

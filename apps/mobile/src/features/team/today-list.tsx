@@ -23,6 +23,12 @@ export interface TeamListProps {
   renderTask: (file: TaskFile) => ReactNode;
 }
 
+/** Bounded in time, or a number that never answers would keep its tasks here for good. */
+const alertFailedSince =
+  (startMs: number) =>
+  ({ statusChanges }: TaskFile): boolean =>
+    statusChanges.some(({ alertState, at }) => alertState === 'failed' && Date.parse(at) >= startMs);
+
 function Progress({ files }: { files: TaskFile[] }): ReactNode {
   const { t, format } = useLanguage();
   const [done, total] = [files.filter(isFrozen).length, files.length];
@@ -62,6 +68,7 @@ export function TodayList({ files, renderTask }: TeamListProps): ReactNode {
     (): ListSection<TaskFile | Device>[] => [
       { key: 'emergencies', title: t('team.unacknowledged'), items: work.filter(awaitsAcknowledgement) },
       { key: 'held', title: t('team.held'), items: files.filter(activeHold) },
+      { key: 'alerts', title: t('team.failedAlerts'), items: files.filter(alertFailedSince(today.startMs)) },
       {
         key: 'silent',
         title: t('team.silent'),
