@@ -34,7 +34,7 @@ function holdServiceWorker() {
 
 /** A browser with storage of its own, which the gateway takes for one more device. */
 export async function openDevice(
-  browser: Browser,
+  browser: Pick<Browser, 'newContext'>,
   url: string,
   {
     size = sizes.small,
