@@ -43,9 +43,9 @@ export function phoneScope(
   const endOfDay = (daysAhead: number): Date => new Date(calendar.startOfDayMs(nowMs, daysAhead + 1));
   const open = (people: RawBuilder<string>, when: RawBuilder<boolean>) => sql`
     select t.id, t.revision # coalesce((select revision from history_revisions where client_id = t.client_id), 0) as revision
-    from tasks t where assignee_id in ${people} and completed_at is null and not cancelled and ${when}`;
+    from tasks t where assignee_id = ${people} and completed_at is null and not cancelled and ${when}`;
   const completed = (people: RawBuilder<string>, daysBack: number) => sql`
-    select id, revision from tasks where assignee_id in ${people} and completed_at >= ${new Date(nowMs - daysBack * dayMs)}`;
+    select id, revision from tasks where assignee_id = ${people} and completed_at >= ${new Date(nowMs - daysBack * dayMs)}`;
 
   const self = sql<string>`(${person.id})`;
   const parts = [
@@ -58,12 +58,14 @@ export function phoneScope(
     completed(self, 14),
   ];
   if (person.role === 'supervisor') {
-    const team = teamOf(person.id);
-    parts.push(
+    // As an array the team is worked out once, and each part starts from it instead of from everyone's tasks.
+    const team = sql<string>`any(array(select id from team))`;
+    const teamParts = [
       open(team, sql`scheduled_at < ${endOfDay(1)}`),
       open(team, sql`scheduled_at >= ${endOfDay(1)} and status = 'awaiting_approval'`),
       completed(team, 2),
-    );
+    ];
+    parts.push(sql`(with team as ${teamOf(person.id)} ${sql.join(teamParts, sql` union all `)})`);
   }
   return sql`(${sql.join(parts, sql` union all `)})`;
 }

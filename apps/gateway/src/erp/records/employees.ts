@@ -1,7 +1,8 @@
 import { employeeCodeSchema, limits, newPasswordSchema, roles, searchKey } from '@emt/domain';
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import * as z from 'zod';
-import { hashPassword } from '../../accounts/passwords';
+import { hashesAtOnce, hashPassword } from '../../accounts/passwords';
 import { revokeSessions } from '../../accounts/sessions';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connection';
@@ -33,9 +34,6 @@ const schemaFor = (settings: Settings) =>
 type Sent = z.infer<ReturnType<typeof schemaFor>>;
 type Stored = Map<string, Omit<Sent, 'language' | 'password'> & { hasPassword: boolean }>;
 
-/** Node hashes on four threads. The other two stay free for sign-ins and files. */
-const hashingLanes = 2;
-
 /** Refuses what must be refused, and gives the people concerned as they stand: those named, and all above them. */
 async function judge(db: Db, batch: Batch<Sent>): Promise<Stored> {
   const { records } = batch;
@@ -61,11 +59,10 @@ async function judge(db: Db, batch: Batch<Sent>): Promise<Stored> {
 
 async function hashPasswords(people: readonly Sent[]): Promise<Map<string, string>> {
   const hashes = new Map<string, string>();
-  const waiting = people.values();
-  async function lane(): Promise<void> {
-    for (const { id, password } of waiting) if (password) hashes.set(id, await hashPassword(password));
-  }
-  await Promise.all(Array.from({ length: hashingLanes }, lane));
+  // A few at a time, so that a sign-in never queues behind a whole push.
+  await pLimit(hashesAtOnce).map(people, async ({ id, password }) => {
+    if (password) hashes.set(id, await hashPassword(password));
+  });
   return hashes;
 }
 
