@@ -1,20 +1,18 @@
-import { refuse } from '@emt/domain';
+import { refuse, type Role } from '@emt/domain';
 import type {} from '@fastify/swagger';
 import type { FastifyRequest } from 'fastify';
-import type { RawBuilder } from 'kysely';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { bearerOf } from '../http/guards';
+import { createSessionReader, type Rider } from './session-reader';
 import { authenticate, type Caller } from './sessions';
-import type { Claims } from './tokens';
 
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller;
   }
   interface FastifyContextConfig {
-    /** A value to read in the same statement as the session, for a route that may then need no read of its own. */
-    rider?: (person: Claims['person']) => RawBuilder<string>;
+    riders?: Record<Role, Rider>;
   }
 }
 
@@ -24,21 +22,30 @@ function countIn(request: FastifyRequest, header: string): number | undefined {
 }
 
 /** Lets only a signed-in employee on their bound device reach the routes of this scope. */
-export function requireSession(scope: App, { tokens, clock }: Pick<Context, 'tokens' | 'clock'>): void {
+export function requireSession(
+  scope: App,
+  { tokens, clock, database }: Pick<Context, 'tokens' | 'clock' | 'database'>,
+): void {
+  const readers = new Map<Rider | undefined, ReturnType<typeof createSessionReader>>();
+
   scope.decorateRequest('caller');
   scope.addHook('onRoute', (route) => {
     route.schema = { tags: ['App'], security: [{ session: [], install: [] }], ...route.schema };
   });
   scope.addHook('onRequest', async (request, reply) => {
     const claims = await tokens.read(bearerOf(request));
-    const rider = claims ? request.routeOptions.config.rider?.(claims.person) : undefined;
+    const rider = claims ? request.routeOptions.config.riders?.[claims.role] : undefined;
+    const read = readers.get(rider) ?? createSessionReader(database, rider);
+    readers.set(rider, read);
     const credentials = {
       sessionId: claims?.sessionId ?? null,
       installId: String(request.headers['x-install-id'] ?? ''),
       idleS: countIn(request, 'x-idle-s') ?? 0,
       unsentCount: countIn(request, 'x-unsent'),
     };
-    const caller = await request.database.run((db) => authenticate(db, credentials, clock.nowMs(), rider));
+    const standing = await read(credentials);
+    request.database = database.budgeted(reply.elapsedTime);
+    const caller = await authenticate(request.database, standing, credentials, clock.nowMs());
     if (!caller.ok) return reply.refuse(caller);
     request.caller = caller.value;
   });

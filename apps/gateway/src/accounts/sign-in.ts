@@ -56,7 +56,7 @@ export async function signIn(
       .executeTakeFirstOrThrow();
     return {
       ok: true,
-      value: { token: await tokens.issue({ sessionId: session.id, person: employee }), employee, company },
+      value: { token: await tokens.issue(employee, session.id), employee, company },
     };
   });
 }

@@ -1,4 +1,4 @@
-import { roles, uuid, type Employee } from '@emt/domain';
+import { roles, uuid, type Employee, type Role } from '@emt/domain';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
@@ -6,19 +6,19 @@ import * as z from 'zod';
 export interface Claims {
   sessionId: string;
   /** As at sign-in. It grants nothing: the employee's row does. */
-  person: Pick<Employee, 'id' | 'role'>;
+  role: Role;
 }
 
 /** A token only names a session. The session's row says whether it is still good, so the token has no expiry. */
 export interface Tokens {
-  issue: (claims: Claims) => Promise<string>;
+  issue: (employee: Employee, sessionId: string) => Promise<string>;
   /** Null unless this gateway's secret signed it. */
   read: (token: string) => Promise<Claims | null>;
 }
 
 const payloadSchema = z
-  .object({ jti: uuid, sub: z.string(), role: z.enum(roles) })
-  .transform(({ jti, sub, role }): Claims => ({ sessionId: jti, person: { id: sub, role } }));
+  .object({ jti: uuid, role: z.enum(roles) })
+  .transform(({ jti, role }): Claims => ({ sessionId: jti, role }));
 
 export function createTokens(secret: string): Tokens {
   const key = new TextEncoder().encode(secret);
@@ -26,10 +26,10 @@ export function createTokens(secret: string): Tokens {
   const verified = new LRUCache<string, Claims>({ max: 20_000 });
 
   return {
-    issue: ({ sessionId, person }) =>
-      new SignJWT({ role: person.role })
+    issue: (employee, sessionId) =>
+      new SignJWT({ role: employee.role })
         .setProtectedHeader({ alg: 'HS256' })
-        .setSubject(person.id)
+        .setSubject(employee.id)
         .setJti(sessionId)
         .setIssuedAt()
         .sign(key),

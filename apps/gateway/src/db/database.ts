@@ -18,8 +18,8 @@ export interface Queries {
 
 /** Each call gives up with `DatabaseUnavailable` after 9.5 s, waits for the pool and for locks included. */
 export interface Database extends Queries {
-  /** Calls that share the 9.5 s between them, for one request. */
-  budgeted: () => Queries;
+  /** Calls that share the 9.5 s between them, for one request, less what it has waited already. */
+  budgeted: (spentMs?: number) => Queries;
   close: () => Promise<void>;
 }
 
@@ -98,8 +98,8 @@ export function openDatabase(url: string, connections: number): Database {
     }
   }
 
-  function budgeted(): Queries {
-    const budget = { leftMs: patienceMs };
+  function budgeted(spentMs = 0): Queries {
+    const budget = { leftMs: patienceMs - Math.round(spentMs) };
     return {
       run: (work) => withConnection(budget, (connection) => work(builderFor(connection))),
       transaction: (work) =>

@@ -4,7 +4,7 @@ import type { Db } from '../db/connection';
 import { onlyRow } from '../db/statements';
 
 /** A block covers the install, whoever signs in on it, until the device is unbound. */
-export const isBlocked = (installId: string): RawBuilder<boolean> =>
+export const isBlocked = (installId: string | RawBuilder<string>): RawBuilder<boolean> =>
   sql`exists (select from devices where install_id = ${installId} and status = 'blocked' and unbound_at is null)`;
 
 /** Gives the device's id. The unique index settles which of two racing devices gets the employee's one slot. */

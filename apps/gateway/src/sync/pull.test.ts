@@ -189,6 +189,39 @@ test("another technician's visit and finding reach a task's history, and a repai
   ]);
 });
 
+test('polls that arrive together are each answered for their own caller, and write nothing', async () => {
+  await team.addTask();
+  const phones = [technician, supervisor, await gateway.signIn(team.colleague.employeeCode)];
+  const cursors = await Promise.all(phones.map(async (phone) => (await phone.sync()).cursor));
+  const written = () => gateway.query('select max(seq) from sync_cursors');
+  const before = await written();
+  const callers = [...phones, gateway.as({ ...technician.headers, 'x-install-id': 'another' })];
+  const replies = await Promise.all(
+    Array.from({ length: 40 }, (_, n) => callers[n % 4].get(`/sync?since=${cursors[n % 4]}`)),
+  );
+  expect(replies.map(({ body }) => body.cursor ?? body.code)).toEqual(
+    Array(10)
+      .fill([...cursors, 'session_expired'])
+      .flat(),
+  );
+  expect(await written()).toEqual(before);
+});
+
+test("someone who is no longer a supervisor loses the team's tasks at the next poll", async () => {
+  const task = await team.addTask();
+  const { cursor } = await supervisor.sync();
+  const successor = (await createTeam(gateway)).supervisor.id;
+  await gateway.erp.save(
+    'employees',
+    [team.supervisor, team.technician, team.colleague].map((each) => ({
+      ...each,
+      role: 'technician',
+      supervisorId: successor,
+    })),
+  );
+  expect((await supervisor.sync(cursor)).removed).toMatchObject([{ id: task.id }]);
+});
+
 test('a chosen language comes back in the profile', async () => {
   const { cursor } = await technician.sync();
   await technician.post('/me/language', { language: 'ml' });

@@ -1,5 +1,6 @@
-import type { Employee, SyncReply } from '@emt/domain';
-import { sql, type RawBuilder } from 'kysely';
+import type { Role, SyncReply } from '@emt/domain';
+import { sql } from 'kysely';
+import type { Rider } from '../accounts/session-reader';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import type { Db } from '../db/connection';
@@ -11,13 +12,13 @@ import { readDifference, removals } from './difference';
 
 type Needs = Pick<Context, 'clock' | 'calendar' | 'company' | 'templates'>;
 
-/** Read together with the session, so that an empty poll costs one statement in all. */
-export const revisionSum = (
-  { clock, calendar }: Needs,
-  person: Pick<Employee, 'id' | 'role'>,
-): RawBuilder<string> => sql`(
-  select (select coalesce(sum(revision), 0) from ${phoneScope(person, calendar, clock.nowMs())} scope)
-  from employees where id = ${person.id} and role = ${person.role})`;
+/** Read together with the session, so that an empty poll costs no statement of its own. Null if the role has changed. */
+export const revisionSum =
+  ({ clock, calendar }: Needs, role: Role): Rider =>
+  () => sql`
+  case when employees.role = ${role} then (
+    select coalesce(sum(revision), 0) from ${phoneScope({ id: sql`employees.id`, role }, calendar, clock.nowMs())} scope)
+  end`;
 
 async function nextPage(
   { clock, calendar, company, templates }: Needs,

@@ -22,7 +22,12 @@ export function syncRoutes(app: App, context: Context): void {
   app.get(
     '/sync',
     {
-      config: { rider: (person) => revisionSum(context, person) },
+      config: {
+        riders: {
+          technician: revisionSum(context, 'technician'),
+          supervisor: revisionSum(context, 'supervisor'),
+        },
+      },
       schema: {
         summary: 'What has changed since a cursor',
         querystring: z.object({ since: text(1000).default('') }),

@@ -36,7 +36,7 @@ export async function mayRead(db: Db, person: Person, taskId: string): Promise<b
 
 /** The tasks that belong on someone's phone now, with the revision of each one's file. */
 export function phoneScope(
-  person: Person,
+  person: { id: string | RawBuilder<string>; role: Person['role'] },
   calendar: Calendar,
   nowMs: number,
 ): RawBuilder<{ id: string; revision: string }> {
