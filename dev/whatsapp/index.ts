@@ -1,4 +1,4 @@
 export { metaCodes } from './rules';
 export { serveWhatsApp } from './server';
-export { createWhatsAppStandIn, type InboxMessage, type WhatsAppStandIn } from './stand-in';
+export { createWhatsAppStandIn, type InboxMessage } from './stand-in';
 export { postStatuses } from './webhooks';

@@ -84,7 +84,6 @@ export const mediaItemSchema = identified.extend({
 export type MediaItem = z.infer<typeof mediaItemSchema>;
 
 export const workNoteSchema = authored.extend({ text: z.string(), at: timestamp });
-export type WorkNote = z.infer<typeof workNoteSchema>;
 
 export const statusChangeSchema = identified.omit({ late: true }).extend({
   from: z.enum(taskStatuses),
@@ -117,14 +116,12 @@ export type Finding = z.infer<typeof findingSchema>;
 
 /** Carries a copy of the finding, which usually belongs to an earlier task. */
 export const repairSchema = identified.extend({ finding: findingSchema, at: timestamp });
-export type Repair = z.infer<typeof repairSchema>;
 
 export const serviceStateSchema = identified.extend({
   elevatorId: z.string(),
   outOfService: z.boolean(),
   at: timestamp,
 });
-export type ServiceState = z.infer<typeof serviceStateSchema>;
 
 /** "Cannot continue". */
 export const holdSchema = identified.extend({
@@ -136,7 +133,6 @@ export const holdSchema = identified.extend({
 export type Hold = z.infer<typeof holdSchema>;
 
 export const milestoneSchema = identified.extend({ kind: z.enum(milestoneKinds), at: timestamp });
-export type Milestone = z.infer<typeof milestoneSchema>;
 
 export const partSchema = identified.extend({
   name: z.string(),

@@ -44,7 +44,7 @@ export type Collection = keyof z.infer<typeof collectionsSchema>;
 export type Rows = { [C in Collection]: z.infer<typeof collectionsSchema>[C][number] };
 export const collections: readonly Collection[] = collectionsSchema.keyof().options;
 
-export const pastVisitSchema = z.object({
+const pastVisitSchema = z.object({
   taskId: z.string(),
   elevatorId: z.string(),
   at: timestamp,
@@ -64,7 +64,6 @@ const elevatorHistorySchema = z.object({
     .array(findingSchema)
     .describe('Found in other tasks, and neither repaired nor superseded there.'),
 });
-export type ElevatorHistory = z.infer<typeof elevatorHistorySchema>;
 
 const emergencyTimesSchema = z.object({
   reportedAt: timestamp,

@@ -29,7 +29,6 @@ export const positionFlags = ['far', 'poor_accuracy', 'no_fix', 'mocked'] as con
 export type PositionFlag = (typeof positionFlags)[number];
 
 export const alertStates = ['pending', 'sent', 'failed'] as const;
-export type AlertState = (typeof alertStates)[number];
 
 export const severities = ['advisory', 'repair', 'unsafe'] as const;
 export type Severity = (typeof severities)[number];

@@ -143,7 +143,7 @@ export type Upsert<E extends Entity> = Extract<Entry, { op: 'upsert'; entity: E 
 export type Delete = Extract<Entry, { op: 'delete' }>;
 
 /** An entry before its defaults are filled in. */
-export type EntryInput = z.input<typeof entrySchema>;
+type EntryInput = z.input<typeof entrySchema>;
 export type PayloadInput<E extends Entity> = Extract<EntryInput, { op: 'upsert'; entity: E }>['payload'];
 
 export const entryKinds: readonly Pick<Entry, 'entity' | 'op'>[] = [

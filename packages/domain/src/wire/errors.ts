@@ -58,7 +58,7 @@ const causes = {
 export type Reason = ErrorCode | keyof typeof causes;
 
 const errorCodes = Object.keys(codes) as ErrorCode[];
-export const reasons = [...errorCodes, ...Object.keys(causes)] as Reason[];
+const reasons = [...errorCodes, ...Object.keys(causes)] as Reason[];
 
 export const missingSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('check_in') }),

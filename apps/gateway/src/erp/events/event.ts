@@ -29,7 +29,7 @@ const about = <const Kind extends string, Record extends z.ZodType>(record: Reco
 
 const { from, to } = statusChangeSchema.shape;
 
-export const eventSchema = z
+const eventSchema = z
   .discriminatedUnion('kind', [
     about(statusChangeSchema.omit({ alertState: true }), 'status_changed').extend({
       from,

@@ -20,7 +20,7 @@ export const optional = <Value>(field: Field<Value>): Field<Value | undefined> =
 export const orNull = <Value>(field: Field<Value>): Field<Value | null> =>
   z.preprocess((given) => (isEmpty(given) ? null : given), field.nullable()).default(null);
 
-export const orBlank = (field: Field<string>): Field<string> =>
+const orBlank = (field: Field<string>): Field<string> =>
   z.preprocess((given) => (isEmpty(given) ? '' : given), field).default('');
 
 /** A larger number or a fraction may already have lost digits in JSON, so it is left to be refused. */
