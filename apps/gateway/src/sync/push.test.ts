@@ -6,7 +6,8 @@ import { entriesFor, submitVisit } from '../../../../test/support/entries';
 import { startGateway } from '../../../../test/support/gateway';
 import { beginNewEpoch } from './epoch';
 
-const gateway = await startGateway();
+// A sent alert renews its task, at a moment that no test here chooses.
+const gateway = await startGateway({ sendsInBackground: false });
 afterAll(() => gateway.stop());
 
 const team = await createTeam(gateway);
