@@ -54,7 +54,7 @@ export async function readLogbook(
     .select(sql<number>`(frozen ->> 'templateVersion')::integer`.as('templateVersion'))
     .where('elevatorId', '=', elevatorId)
     .where('status', '=', 'completed')
-    .orderBy(sql`content ->> 'at'`, 'desc')
+    .orderBy('at', 'desc')
     .orderBy('seq', 'desc')
     .execute();
   const checklists = await templates.find(
