@@ -43,8 +43,7 @@ export function requireSession(
       idleS: countIn(request, 'x-idle-s') ?? 0,
       unsentCount: countIn(request, 'x-unsent'),
     };
-    const standing = await read(credentials);
-    request.database = database.budgeted(reply.elapsedTime);
+    const standing = await request.database.waitFor(read(credentials));
     const caller = await authenticate(request.database, standing, credentials, clock.nowMs());
     if (!caller.ok) return reply.refuse(caller);
     request.caller = caller.value;

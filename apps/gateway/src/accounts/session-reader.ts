@@ -1,8 +1,10 @@
 import type { Employee } from '@emt/domain';
-import DataLoader from 'dataloader';
 import { sql, type RawBuilder } from 'kysely';
+import { createConvoy } from '../db/convoy';
 import type { Queries } from '../db/database';
 import { isBlocked } from '../devices/binding';
+
+const sessionsPerRead = 32;
 
 export interface SessionKey {
   sessionId: string | null;
@@ -53,9 +55,8 @@ export function createSessionReader(
   database: Queries,
   rider: Rider = () => sql`null`,
 ): (key: SessionKey) => Promise<Standing> {
-  const loader = new DataLoader<SessionKey, Standing>(
+  return createConvoy(
+    sessionsPerRead,
     async (keys) => (await database.run((db) => standingsOf(keys, rider).execute(db))).rows,
-    { cache: false, maxBatchSize: 32, batchScheduleFn: setImmediate },
   );
-  return (key) => loader.load(key);
 }

@@ -27,10 +27,10 @@ const grainMs = 60_000;
 async function noteVisit(
   database: Queries,
   session: Session,
-  visit: Credentials & { activeMs: number },
+  { sessionId, unsentCount = session.unsentCount }: Credentials,
+  activeMs: number,
   nowMs: number,
 ): Promise<void> {
-  const { sessionId, activeMs, unsentCount = session.unsentCount } = visit;
   if (
     activeMs - session.activeMs < grainMs &&
     nowMs - session.seenMs < grainMs &&
@@ -60,7 +60,7 @@ export async function authenticate(
   // A claim of recent use never revives a session, or a stolen token would be good for ever. What the phone has not
   // sent is noted all the same: that is when a supervisor most needs to know.
   const activeMs = expired ? session.activeMs : nowMs - idleS * 1000;
-  await noteVisit(database, session, { ...credentials, activeMs }, nowMs);
+  await noteVisit(database, session, credentials, activeMs, nowMs);
   if (expired) return refuse('session_expired');
   const { employee, deviceId, rider } = session;
   return { ok: true, value: { employee, deviceId, rider, sessionId, epoch, restoredAt } };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/connection';
-import { DatabaseUnavailable } from '../db/database';
+import { DatabaseUnavailable } from '../db/budget';
 import type { Failure, QueuedDelivery } from './delivery';
 import { failureOf, pauseMsFor } from './meta-errors';
 import { recordOutcomes } from './outcomes';

@@ -2,7 +2,7 @@ import type { ClientSite } from '@emt/domain';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/connection';
 import type { Settings } from '../settings';
-import { teamOf } from '../tasks/scope';
+import { isInTeam } from '../tasks/scope';
 import type { Addressee } from './delivery';
 
 export const management = (settings: Settings): Addressee[] =>
@@ -38,11 +38,7 @@ export const assignees = (db: Db, ids: string[]): Promise<Addressee[]> =>
 
 /** Those whose team someone is in. */
 export const supervisorsOf = (db: Db, employeeId: string): Promise<Addressee[]> =>
-  staff(
-    db,
-    'supervisor',
-    sql`role = 'supervisor' and exists (select from ${teamOf(sql`employees.id`)} team where team.id = ${employeeId})`,
-  );
+  staff(db, 'supervisor', sql`role = 'supervisor' and ${isInTeam(employeeId, sql`employees.id`)}`);
 
 /**
  * Whether the row of `deliveries` called `next` still has the right number. While it waited, a client may have opted

@@ -13,8 +13,8 @@ function aboutStatus(settings: Settings, { client }: TaskFile, change: StatusCha
   const alert = { taskId: change.taskId, statusChangeId: change.id, facts };
   const site = clientAt(client, settings);
   return [
-    ...addressed({ ...alert, kind: 'status' }, [...management(settings), ...site]),
-    ...addressed({ ...alert, kind: 'report' }, change.to === 'completed' ? site : []),
+    ...addressed({ kind: 'status', ...alert }, [...management(settings), ...site]),
+    ...addressed({ kind: 'report', ...alert }, change.to === 'completed' ? site : []),
   ];
 }
 

@@ -6,10 +6,10 @@ import type { Addressee, Alert } from './delivery';
 export type NewDelivery = Alert & Addressee;
 
 /** One delivery for each number, however many of the audiences it is in. */
-export const addressed = (alert: Alert, addressees: readonly Addressee[]): NewDelivery[] =>
+export const addressed = ({ taskId, ...alert }: Alert, addressees: readonly Addressee[]): NewDelivery[] =>
   addressees
     .filter((each) => each === addressees.find(({ recipient }) => recipient === each.recipient))
-    .map((addressee) => ({ ...alert, ...addressee }));
+    .map((addressee) => ({ taskId, ...alert, ...addressee }));
 
 /** Completes a write to `deliveries` so that senders will look at the recipients of its rows. */
 export const waking = (write: Statement): Statement => sql`

@@ -61,6 +61,17 @@ test("a gateway that never comes back from a send holds its recipients' queues f
   await sending;
 });
 
+test("a process begins no more than its share of Meta's 80 messages in any second", async () => {
+  const crew = await createCrew(gateway);
+  await Promise.all([crew.startTask(), crew.startTask()]);
+  const sentAtMs: number[] = [];
+  const send = (message: unknown) => (sentAtMs.push(performance.now()), gateway.whatsapp.send(message));
+  await startAnother({ whatsapp: { ...gateway.whatsapp, send }, variables: { PROCESSES: '26' } });
+
+  await until(() => expect(sentAtMs).toHaveLength(4));
+  expect(sentAtMs[3] - sentAtMs[0]).toBeGreaterThan(1000);
+});
+
 test('closing waits for the messages under way, and records them', async () => {
   const crew = await createCrew(gateway);
   const task = await crew.startTask();

@@ -7,6 +7,8 @@ const lookEveryMs = 1000;
 const minRestMs = 50;
 /** Meta's limit for one sender, which a gateway's processes share evenly. */
 const messagesPerSecond = 80;
+/** A second, with room for messages that take unequal times to reach Meta. */
+const windowMs = 1100;
 
 export interface Runner {
   /** Sends in the background from now on. */
@@ -27,20 +29,24 @@ export function createRunner(needs: SenderNeeds): Runner {
   let roused = new AbortController();
   const rouse = (): void => roused.abort();
   const sender = createSender(needs, stopping.signal, rouse);
-  const msPerMessage = (1000 / messagesPerSecond) * needs.settings.PROCESSES;
+  let allowance = Math.max(1, Math.floor(messagesPerSecond / needs.settings.PROCESSES));
   let looping: Promise<void> | undefined;
+
+  function spend(messages: number): void {
+    allowance -= messages;
+    setTimeout(() => (allowance += messages), windowMs).unref();
+  }
 
   async function loop(): Promise<void> {
     while (!stopping.signal.aborted) {
       roused = new AbortController();
-      const begun = await sender.beginDue().catch((error: unknown) => {
+      const begun = await sender.beginDue(allowance).catch((error: unknown) => {
         needs.log.warn({ err: error }, 'the alert queue could not be read');
         return 0;
       });
-      await Promise.all([
-        rest(Math.max(minRestMs, begun * msPerMessage), stopping.signal),
-        rest(lookEveryMs, roused.signal),
-      ]);
+      if (begun > 0) spend(begun);
+      await Promise.all([rest(minRestMs, stopping.signal), rest(lookEveryMs, roused.signal)]);
+      while (allowance === 0 && !stopping.signal.aborted) await rest(minRestMs, stopping.signal);
     }
   }
 
@@ -54,7 +60,7 @@ export function createRunner(needs: SenderNeeds): Runner {
     async sendDue() {
       do {
         roused = new AbortController();
-        await sender.beginDue();
+        await sender.beginDue(Infinity);
         if (!roused.signal.aborted && sender.underWay().length > 0) await once(roused.signal, 'abort');
       } while (roused.signal.aborted);
     },

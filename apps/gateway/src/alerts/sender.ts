@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import type { Db } from '../db/connection';
-import { DatabaseUnavailable } from '../db/database';
+import { DatabaseUnavailable } from '../db/budget';
 import { attachPdf, takeUnprinted } from './attachments';
 import type { Failure } from './delivery';
 import { escalateDue } from './emergencies';
@@ -16,8 +16,8 @@ export type SenderNeeds = Pick<Context, 'clock' | 'database' | 'log' | 'reports'
 };
 
 export interface Sender {
-  /** Begins what is due, as far as there is room. Gives the number of messages and PDFs begun, without awaiting them. */
-  beginDue: () => Promise<number>;
+  /** Begins what is due, up to `allowance` messages. Gives the number of messages begun, without awaiting them. */
+  beginDue: (allowance: number) => Promise<number>;
   /** What has begun and is not over yet. None of these rejects. */
   underWay: () => Promise<void>[];
 }
@@ -94,19 +94,19 @@ export function createSender(needs: SenderNeeds, stopping: AbortSignal, onFinish
   }
 
   return {
-    async beginDue() {
+    async beginDue(allowance) {
       // After an outage the leases have run out, so what was sent before it must be recorded before more is taken.
       await recording;
       await escalateDue(needs, now());
       while (!stopping.aborted && (await expireOverdue(needs, now())));
 
-      const room = clock.nowMs() < pausedUntilMs ? 0 : messagesAtOnce - sending.size;
+      const room = clock.nowMs() < pausedUntilMs ? 0 : Math.min(allowance, messagesAtOnce - sending.size);
       const turns = room > 0 ? await database.run((db) => takeTurns(settings, db, room, now())) : [];
       for (const turn of turns) track(sending, send(turn));
 
       const report = printing.size === 0 && (await database.run((db) => takeUnprinted(db, now())));
       if (report) track(printing, attachPdf(needs, report));
-      return turns.length + (report ? 1 : 0);
+      return turns.length;
     },
 
     underWay: () => [...sending, ...printing],

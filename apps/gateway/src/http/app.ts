@@ -9,7 +9,7 @@ import Fastify, {
 } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import type { Database, Queries } from '../db/database';
+import type { Database, RequestQueries } from '../db/database';
 import type { Settings } from '../settings';
 import { answerError, answerNotFound, sendRefusal } from './errors';
 import { bodyLimitBytes, parseBodiesAsJson } from './json-body';
@@ -24,7 +24,7 @@ export type App = FastifyInstance<
 
 declare module 'fastify' {
   interface FastifyRequest {
-    database: Queries;
+    database: RequestQueries;
   }
   interface FastifyReply {
     refuse(refusal: Refusal): this;
@@ -73,7 +73,7 @@ export function createApp(settings: Settings, database: Database, log: FastifyBa
     return this.type('application/json; charset=utf-8').send(json);
   });
   app.addHook('onRequest', (request, reply, done) => {
-    request.database = database.budgeted();
+    request.database = database.forRequest();
     reply.header('x-request-id', request.id).header('cache-control', 'no-store');
     done();
   });

@@ -1,6 +1,6 @@
 import { refuse, type Refusal } from '@emt/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnavailable } from '../db/database';
+import { DatabaseUnavailable } from '../db/budget';
 
 export function sendRefusal(reply: FastifyReply, { ok, status, ...body }: Refusal): FastifyReply {
   return reply.code(status).type('application/json; charset=utf-8').send(body);

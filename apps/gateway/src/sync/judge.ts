@@ -3,14 +3,16 @@ import {
   check,
   refuse,
   type Change,
+  type Employee,
   type Entry,
   type EntryResult,
   type Refusal,
   type TaskFile,
 } from '@emt/domain';
-import type { Received, Standing } from './batch';
+import type { Batch, Received } from './batch';
+import type { Standing } from './standing';
 
-/** What one batch did to one task. */
+/** What one transaction did to one task. */
 export interface TaskUpdate {
   before: TaskFile;
   file: TaskFile;
@@ -18,13 +20,16 @@ export interface TaskUpdate {
   changes: Change[];
   /** The changes that people have not heard of: all but those sent again after a restore. */
   news: Change[];
+  /** Set if the task has just been approved. */
+  approver: Employee | null;
 }
 
 export interface Judgement {
-  results: EntryResult[];
+  /** For each batch. */
+  results: EntryResult[][];
   updates: TaskUpdate[];
   /** The verdicts to record. */
-  audit: { id: string; entry: Entry | null; refusal: Refusal | null }[];
+  audit: { batch: Batch; id: string; entry: Entry | null; refusal: Refusal | null }[];
 }
 
 /**
@@ -34,34 +39,28 @@ export interface Judgement {
 const passing = (refusal: Refusal): Refusal =>
   refusal.status === 404 ? refusal : { ...refusal, status: 409, code: 'version_conflict' };
 
-/** Folds the domain's rules over a batch, in order. Touches no database. */
+/** Folds the domain's rules over batches, in order. Touches no database, and keeps `standing` up to date. */
 export function judge(
-  batch: Received[],
-  standing: Standing,
-  facts: { clockSkewS: number; arrivedMs?: number; restored: boolean },
+  batches: readonly Batch[],
+  { files, senders, codesInUse, taskOfMedia }: Standing,
 ): Judgement {
-  const { tasks, codesInUse } = standing;
-  const verdicts = new Map(standing.verdicts);
-  const taskOfMedia = new Map(standing.taskOfMedia);
   const updates = new Map<string, TaskUpdate>();
   const audit: Judgement['audit'] = [];
 
-  function take(entry: Entry, resent: boolean): Refusal | null {
+  function take({ employee, clockSkewS, arrivedMs }: Batch, entry: Entry, resent: boolean): Refusal | null {
     const { taskId } = entry.payload;
-    const task = tasks.get(taskId);
-    if (!task) return refuse('not_found');
-    const update = updates.get(taskId) ?? { before: task.file, file: task.file, changes: [], news: [] };
-    const refusal = check(update.file, entry, task.actor);
+    const before = files.get(taskId);
+    const actor = senders.get(employee.id)?.actors.get(taskId);
+    if (!before || !actor) return refuse('not_found');
+    const update = updates.get(taskId) ?? { before, file: before, changes: [], news: [], approver: null };
+    const refusal = check(update.file, entry, actor);
     if (refusal) return refusal;
     if (entry.entity === 'media' && entry.op === 'upsert') {
       if ((taskOfMedia.get(entry.entityId) ?? taskId) !== taskId) return refuse('id_taken');
       taskOfMedia.set(entry.entityId, taskId);
     }
-    const { file, changes } = apply(update.file, entry, task.actor, {
-      clockSkewS: facts.clockSkewS,
-      arrivedMs: facts.arrivedMs,
-      codesInUse,
-    });
+    const { file, changes } = apply(update.file, entry, actor, { clockSkewS, arrivedMs, codesInUse });
+    if (file.status === 'completed' && update.file.status !== 'completed') update.approver = employee;
     update.file = file;
     update.changes.push(...changes);
     if (!resent) update.news.push(...changes);
@@ -69,22 +68,25 @@ export function judge(
     return null;
   }
 
-  function verdictOn({ id, entry }: Received): Refusal | null {
-    const recorded = id === null ? undefined : verdicts.get(id);
+  function verdictOn(batch: Batch, { id, entry }: Received): Refusal | null {
+    const verdicts = senders.get(batch.employee.id)?.verdicts;
+    const recorded = id === null ? undefined : verdicts?.get(id);
     if (recorded !== undefined) return recorded;
-    const resent = facts.restored && entry.ok && entry.value.resent === true;
-    const refusal = entry.ok ? take(entry.value, resent) : entry;
+    const resent = batch.restored && entry.ok && entry.value.resent === true;
+    const refusal = entry.ok ? take(batch, entry.value, resent) : entry;
     if (refusal && resent) return passing(refusal);
     if (id !== null) {
-      verdicts.set(id, refusal);
-      audit.push({ id, entry: entry.ok ? entry.value : null, refusal });
+      verdicts?.set(id, refusal);
+      audit.push({ batch, id, entry: entry.ok ? entry.value : null, refusal });
     }
     return refusal;
   }
 
-  const results = batch.map((received): EntryResult => {
-    const refusal = verdictOn(received);
-    return refusal ? { id: received.givenId, ...refusal } : { id: received.givenId ?? '', ok: true };
-  });
+  const results = batches.map((batch) =>
+    batch.received.map((received): EntryResult => {
+      const refusal = verdictOn(batch, received);
+      return refusal ? { id: received.givenId, ...refusal } : { id: received.givenId ?? '', ok: true };
+    }),
+  );
   return { results, updates: [...updates.values()], audit };
 }

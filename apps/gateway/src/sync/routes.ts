@@ -3,8 +3,9 @@ import * as z from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
 import { entryReference } from '../reference/components';
+import { batchOf } from './batch';
 import { pull, revisionSum } from './pull';
-import { push } from './push';
+import { createPush } from './push';
 
 const outboxSchema = z.object({
   sentAt: instant.describe("By the phone's clock, which the gateway measures against its own."),
@@ -19,6 +20,8 @@ const outboxSchema = z.object({
 });
 
 export function syncRoutes(app: App, context: Context): void {
+  const push = createPush(context);
+
   app.get(
     '/sync',
     {
@@ -56,7 +59,7 @@ export function syncRoutes(app: App, context: Context): void {
       if ((body.epoch ?? epoch) !== epoch) return { results: [], epoch };
       // A slow upload is not a wrong clock, so skew is measured from when the request began.
       const arrivedMs = context.clock.nowMs() - reply.elapsedTime;
-      return { results: await push(context, database, caller, { ...body, arrivedMs }), epoch };
+      return { results: await push(database, batchOf(caller, body, arrivedMs)), epoch };
     },
   );
 }

@@ -31,11 +31,13 @@ const fieldsOf = (table: string, collection: Collection): string =>
 const list = (query: string): string => `array(select item from (${query}) item)`;
 
 /** Any record renews its task, so one that is still at its first version has none to look for. */
+const hasRecords = 'tasks.version > 1';
+
 const records = collections.map((name) => {
   const rows = list(
     `select ${fieldsOf('r', name)} from ${snakeCase(name)} r where r.task_id = tasks.id order by r.seq`,
   );
-  return `case when tasks.version = 1 then '[]' else to_json(${rows}) end as "${name}"`;
+  return `case when ${hasRecords} then to_json(${rows}) else '[]' end as "${name}"`;
 });
 
 const client = `(select item from (select ${fields('c', clientSchema)} from clients c where c.id = tasks.client_id) item)`;
@@ -48,12 +50,12 @@ const elevators = list(`
 /** The newest version, until the assignee's first visit names one. */
 const templateVersion = `coalesce(
   (tasks.frozen ->> 'templateVersion')::integer,
-  (select template_version from visits where task_id = tasks.id and by = tasks.assignee_id order by seq limit 1),
+  (select template_version from visits where ${hasRecords} and task_id = tasks.id and by = tasks.assignee_id order by seq limit 1),
   (select max(version) from checklist_templates where id = tasks.checklist_template_id))`;
 
 const people = list(`
   select id, name from employees
-  where id = any(tasks.former_assignee_ids || tasks.assignee_id || array(select by from status_changes where task_id = tasks.id))`);
+  where id = any(tasks.former_assignee_ids || tasks.assignee_id || array(select by from status_changes where ${hasRecords} and task_id = tasks.id))`);
 
 /** The findings that supersede the one called `f`. */
 export const newerFindings = `

@@ -16,6 +16,12 @@ export const teamOf = (supervisorId: string | RawBuilder<unknown>): RawBuilder<s
   left join employees boss on boss.id = member.supervisor_id and boss.active and boss.role = 'supervisor'
   where member.id <> ${supervisorId} and coalesce(boss.id, ${supervisorId}) = ${supervisorId})`;
 
+export const isInTeam = (
+  employeeId: string | RawBuilder<unknown>,
+  supervisorId: RawBuilder<unknown>,
+): RawBuilder<boolean> =>
+  sql`exists (select from ${teamOf(supervisorId)} team where team.id = ${employeeId})`;
+
 /** The ids of the people whose tasks and devices someone may see, for use after IN. */
 export const peopleOf = ({ id, role }: Person): RawBuilder<string> =>
   role === 'supervisor' ? sql`(select ${id}::text union all ${teamOf(id)})` : sql`(${id})`;

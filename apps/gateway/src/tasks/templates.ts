@@ -43,13 +43,8 @@ export function createTemplates(): Templates {
         ...data.visits.map((visit) => visit.templateVersion),
         ...otherVersions,
       ];
-      return {
-        ...data,
-        templates: await find(
-          db,
-          versions.map((version) => [data.checklistTemplateId, version]),
-        ),
-      };
+      const refs = versions.map((version) => [data.checklistTemplateId, version] as const);
+      return { templates: await find(db, refs), ...data };
     },
   };
 }

@@ -92,7 +92,10 @@ export const answerRule: Rule<'answer'> = {
     const item = itemFor(draft.file, actor.id, payload.itemKey);
     const read = item && readAnswer(item, payload.value);
     if (!item || !read?.ok) return;
-    const answer = { ...payload, value: read.value, ...authorship(draft.file, actor) };
+    const { taskId, elevatorId, itemKey, answeredAt } = payload;
+    const { by, late } = authorship(draft.file, actor);
+    // Spelled out, since V8 gives each object that extends a leading spread a shape of its own, which slows all readers.
+    const answer = { taskId, elevatorId, itemKey, value: read.value, answeredAt, by, late };
     if (!mayFill(draft.file, answer, actor.id)) return;
     const isRepeat = draft.file.answers.find(fills(answer))?.value === answer.value;
     draft.put('answers', answer);

@@ -22,12 +22,12 @@ export const mediaRule: Rule<'media'> = {
 
   apply(draft, entry, actor) {
     draft.add('media', {
-      ...recordOf(draft.file, entry, actor),
       uploadState: 'queued',
       remoteKey: null,
       sha256: null,
       fileLate: false,
       reused: false,
+      ...recordOf(draft.file, entry, actor),
     });
   },
 };

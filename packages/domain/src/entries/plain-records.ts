@@ -7,8 +7,8 @@ import { authorship, checkSiteElevator, recordOf, type Rule } from './rule';
 export const scanRule: Rule<'scan'> = {
   collection: 'scans',
   apply(draft, entry, actor, { codesInUse }) {
-    const verdict = judgeScan(draft.file, entry.payload.rawCode, codesInUse);
-    draft.add('scans', { ...recordOf(draft.file, entry, actor), ...verdict });
+    const { result, elevatorId } = judgeScan(draft.file, entry.payload.rawCode, codesInUse);
+    draft.add('scans', { result, elevatorId, ...recordOf(draft.file, entry, actor) });
   },
 };
 

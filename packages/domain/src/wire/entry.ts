@@ -151,7 +151,8 @@ export const entryKinds: readonly Pick<Entry, 'entity' | 'op'>[] = [
   ...deletes.options,
 ].map(({ shape }) => ({ entity: shape.entity.value, op: shape.op.value }));
 
-export function parseEntry(raw: unknown): Outcome<Entry> {
-  const parsed = entrySchema.safeParse(raw);
+/** Where code may be generated at run time, `schema` can be a compiled `entrySchema`. */
+export function parseEntry(raw: unknown, schema = entrySchema): Outcome<Entry> {
+  const parsed = schema.safeParse(raw);
   return parsed.success ? { ok: true, value: parsed.data } : refuseInvalid(parsed.error);
 }

@@ -23,7 +23,7 @@ create table elevators (
   label text not null,
   model text not null
 );
-create index elevators_client on elevators (client_id);
+create index elevators_client on elevators (client_id, id);
 
 -- A code still matches in the tasks that were pushed before it was retired.
 create table retired_qr_codes (

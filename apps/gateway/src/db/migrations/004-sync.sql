@@ -15,7 +15,7 @@ create table outbox_entries (
   entry json,
   -- Null when it was accepted.
   refusal json,
-  primary key (id, employee_id)
+  primary key (employee_id, id)
 );
 
 -- Renewed when the history of any of a client's elevators changes. Every open task there carries that history,

@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { DatabaseUnavailable } from '../../db/database';
+import { DatabaseUnavailable } from '../../db/budget';
 import { createTurns } from './turns';
 
 async function burstAfter(failure: Error) {

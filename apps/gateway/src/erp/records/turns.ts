@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { DatabaseUnavailable, type Queries } from '../../db/database';
+import { DatabaseUnavailable } from '../../db/budget';
+import type { Queries } from '../../db/database';
 
 /**
  * Makes pushes write one at a time, since their rules span rows and tables: two that are each right could together
