@@ -12,7 +12,8 @@ declare module 'fastify' {
     caller: Caller;
   }
   interface FastifyContextConfig {
-    riders?: Record<Role, Rider>;
+    /** `argument` runs before any validation, and requests share the statement, so it must give storable text. */
+    riders?: Record<Role, Rider> & { argument: (query: Record<string, unknown>) => string };
   }
 }
 
@@ -34,12 +35,14 @@ export function requireSession(
   });
   scope.addHook('onRequest', async (request, reply) => {
     const claims = await tokens.read(bearerOf(request));
-    const rider = claims ? request.routeOptions.config.riders?.[claims.role] : undefined;
+    const { riders } = request.routeOptions.config;
+    const rider = claims ? riders?.[claims.role] : undefined;
     const read = readers.get(rider) ?? createSessionReader(database, rider);
     readers.set(rider, read);
     const credentials = {
       sessionId: claims?.sessionId ?? null,
       installId: String(request.headers['x-install-id'] ?? ''),
+      riderArgument: riders?.argument(request.query as Record<string, unknown>) ?? '',
       idleS: countIn(request, 'x-idle-s') ?? 0,
       unsentCount: countIn(request, 'x-unsent'),
     };

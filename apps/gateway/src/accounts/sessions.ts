@@ -13,7 +13,7 @@ export interface Caller {
   epoch: string;
   restoredAt: Date | null;
   /** The value of the route's rider. */
-  rider: string | null;
+  rider: unknown;
 }
 
 export interface Credentials extends SessionKey {

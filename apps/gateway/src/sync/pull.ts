@@ -1,68 +1,65 @@
-import type { Role, SyncReply } from '@emt/domain';
-import { sql } from 'kysely';
-import type { Rider } from '../accounts/session-reader';
+import type { SyncReply } from '@emt/domain';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
-import type { Db } from '../db/connection';
-import type { Queries } from '../db/database';
-import { phoneScope } from '../tasks/scope';
-import { templateKey } from '../tasks/templates';
-import { cursorFor, digestOf, recall, remember, type Held } from './cursors';
-import { readDifference, removals } from './difference';
+import type { RequestQueries } from '../db/database';
+import { templateKey, type TemplateRef } from '../tasks/templates';
+import { digestOf, isCursorOf, remember, type Held } from './cursors';
+import { firstPageOf, readParcels, type Parcel } from './page';
+import { removals } from './removals';
+import { readSurvey, type Survey, type Tidings } from './survey';
 
-type Needs = Pick<Context, 'clock' | 'calendar' | 'company' | 'templates'>;
+type Needs = Pick<Context, 'clock' | 'calendar' | 'company' | 'database' | 'templates'>;
 
-/** Read together with the session, so that an empty poll costs no statement of its own. Null if the role has changed. */
-export const revisionSum =
-  ({ clock, calendar }: Needs, role: Role): Rider =>
-  () => sql`
-  case when employees.role = ${role} then (
-    select coalesce(sum(revision), 0) from ${phoneScope({ id: sql`employees.id`, role }, calendar, clock.nowMs())} scope)
-  end`;
+const comma = Buffer.from(',');
 
+function templatesLacking(parcels: readonly Parcel[], heldKeys: readonly string[]): Map<string, TemplateRef> {
+  const refs = new Map<string, TemplateRef>();
+  for (const { templateId, templateVersions } of parcels)
+    for (const version of templateVersions)
+      refs.set(templateKey([templateId, version]), [templateId, version]);
+  for (const key of heldKeys) refs.delete(key);
+  return refs;
+}
+
+/** A file may have changed since the survey. It is then held under its older revision, and merely sent once more. */
 async function nextPage(
-  { clock, calendar, company, templates }: Needs,
-  db: Db,
-  { employee, epoch, profile }: Caller & Pick<Held, 'profile'>,
-  since: string,
+  needs: Needs,
+  database: RequestQueries,
+  { employee, epoch }: Caller,
+  { profile, since, survey: { scope, held } }: { profile: string; since: string; survey: Survey },
 ): Promise<Buffer> {
-  const scope = phoneScope(employee, calendar, clock.nowMs());
-  const recalled = since === '' ? null : await recall(db, employee.id, since);
-  const before = recalled?.epoch === epoch ? recalled : null;
-  const difference = await readDifference(db, employee, scope, before?.tasks ?? []);
-
+  const before = held?.epoch === epoch ? held : null;
   const heldRevisions = new Map(before?.tasks);
-  const inScope = new Map(difference.scope);
-  const sent = new Set(difference.sentIds);
-  const newTemplates = difference.templates.filter((ref) => !before?.templates.includes(templateKey(ref)));
-  const after: Held = {
-    epoch,
-    profile,
-    tasks: difference.scope.flatMap(([id, current]) => {
-      const revision = sent.has(id) ? current : heldRevisions.get(id);
-      return revision === undefined ? [] : [[id, revision]];
-    }),
-    templates: [...(before?.templates ?? []), ...newTemplates.map(templateKey)],
-  };
+  const heldTemplates = before?.templates ?? [];
+  const stale = scope.filter(([id, revision]) => heldRevisions.get(id) !== revision);
+  const parcels = await database.waitFor(readParcels(needs.database, employee, firstPageOf(stale)));
 
-  const rest: Omit<SyncReply, 'tasks'> = {
+  const sentIds = new Set(parcels.map(({ id }) => id));
+  const goneIds = new Set(heldRevisions.keys());
+  const newTemplates = templatesLacking(parcels, heldTemplates);
+  const after: Held = { epoch, profile, tasks: [], templates: [...heldTemplates, ...newTemplates.keys()] };
+  for (const [id, current] of scope) {
+    goneIds.delete(id);
+    const revision = sentIds.has(id) ? current : heldRevisions.get(id);
+    if (revision !== undefined) after.tasks.push([id, revision]);
+  }
+
+  const rest = await database.run(async (db): Promise<Omit<SyncReply, 'tasks'>> => ({
     cursor: await remember(db, employee.id, after, since),
-    more: difference.scope.some(([id, revision]) => !sent.has(id) && heldRevisions.get(id) !== revision),
+    more: parcels.length < stale.length,
     reset: !before,
     epoch,
-    removed: await removals(
-      db,
-      employee,
-      [...heldRevisions.keys()].filter((id) => !inScope.has(id)),
-    ),
-    templates: await templates.find(db, newTemplates),
-    notifications: difference.notifications.map((each) => ({ ...each, at: new Date(each.at).toISOString() })),
-    profile: before?.profile === profile ? undefined : { employee, company },
-  };
-  const files = difference.files.flatMap((file, index) => (index === 0 ? file : [',', file]));
-  return Buffer.concat(
-    ['{"tasks":[', ...files, '],', JSON.stringify(rest).slice(1)].map((part) => Buffer.from(part)),
-  );
+    removed: await removals(db, employee, [...goneIds]),
+    templates: await needs.templates.find(db, [...newTemplates.values()]),
+    notifications: parcels.map(({ notification }) => notification).filter((each) => each !== null),
+    profile: before?.profile === profile ? undefined : { employee, company: needs.company },
+  }));
+  const files = parcels.flatMap(({ fileJson }) => [comma, fileJson]).slice(1);
+  return Buffer.concat([
+    Buffer.from('{"tasks":['),
+    ...files,
+    Buffer.from(`],${JSON.stringify(rest).slice(1)}`),
+  ]);
 }
 
 /**
@@ -71,15 +68,26 @@ async function nextPage(
  */
 export async function pull(
   needs: Needs,
-  database: Queries,
+  database: RequestQueries,
   caller: Caller,
   since: string,
 ): Promise<string | Buffer> {
-  const { employee, epoch, rider: sum } = caller;
+  const { employee, epoch } = caller;
+  const tidings = caller.rider as Tidings;
   const profile = digestOf([employee, needs.company]);
-  if (sum === null || since !== cursorFor({ epoch, profile }, sum)) {
-    return database.run((db) => nextPage(needs, db, { ...caller, profile }, since));
+  if (tidings === 'same tasks' && isCursorOf({ epoch, profile }, since)) {
+    const nothing = { tasks: [], removed: [], templates: [], notifications: [] };
+    return JSON.stringify({
+      cursor: since,
+      more: false,
+      reset: false,
+      epoch,
+      ...nothing,
+    } satisfies SyncReply);
   }
-  const nothing = { tasks: [], removed: [], templates: [], notifications: [] };
-  return JSON.stringify({ cursor: since, more: false, reset: false, epoch, ...nothing } satisfies SyncReply);
+  const survey =
+    tidings === null || tidings === 'same tasks'
+      ? await database.run((db) => readSurvey(needs, db, employee, since))
+      : tidings;
+  return nextPage(needs, database, caller, { profile, since, survey });
 }

@@ -4,8 +4,10 @@ import type { Context } from '../context';
 import type { App } from '../http/app';
 import { entryReference } from '../reference/components';
 import { batchOf } from './batch';
-import { pull, revisionSum } from './pull';
+import { cursorIn } from './cursors';
+import { pull } from './pull';
 import { createPush } from './push';
+import { surveyRider } from './survey';
 
 const outboxSchema = z.object({
   sentAt: instant.describe("By the phone's clock, which the gateway measures against its own."),
@@ -27,8 +29,9 @@ export function syncRoutes(app: App, context: Context): void {
     {
       config: {
         riders: {
-          technician: revisionSum(context, 'technician'),
-          supervisor: revisionSum(context, 'supervisor'),
+          technician: surveyRider(context, 'technician'),
+          supervisor: surveyRider(context, 'supervisor'),
+          argument: ({ since }) => cursorIn(since),
         },
       },
       schema: {

@@ -14,10 +14,13 @@ import { column, snakeCase } from '../db/statements';
 // PostgreSQL writes a task file's JSON itself, so a pull passes it on without parsing it. The column lists come
 // from the domain's schemas, so a column that is not part of the contract can never leak.
 
+export const instantText = (value: string): string =>
+  `to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 function field(table: string, name: string): string {
   const value = `${table}.${column(name)}`;
   const isInstant = name === 'at' || name.endsWith('At');
-  return `${isInstant ? `to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : value} as "${name}"`;
+  return `${isInstant ? instantText(value) : value} as "${name}"`;
 }
 
 const fields = (table: string, schema: { shape: object }): string =>
@@ -47,11 +50,18 @@ const elevators = list(`
     array(select qr_code from retired_qr_codes where elevator_id = e.id and retired_at >= tasks.created_at) as "formerQrCodes"
   from elevators e where e.client_id = tasks.client_id order by e.id`);
 
+const newestVersion = `(select max(version) from checklist_templates where id = tasks.checklist_template_id)`;
+
 /** The newest version, until the assignee's first visit names one. */
 const templateVersion = `coalesce(
   (tasks.frozen ->> 'templateVersion')::integer,
-  (select template_version from visits where ${hasRecords} and task_id = tasks.id and by = tasks.assignee_id order by seq limit 1),
-  (select max(version) from checklist_templates where id = tasks.checklist_template_id))`;
+  case when ${hasRecords} then (
+    select template_version from visits where task_id = tasks.id and by = tasks.assignee_id order by seq limit 1) end,
+  ${newestVersion})`;
+
+/** The versions of its template that a phone needs for the row of `tasks` at hand. */
+export const templateVersionsOfTask: RawBuilder<number[]> = sql.raw(`${newestVersion}
+  || case when ${hasRecords} then array(select template_version from visits where task_id = tasks.id) end`);
 
 const people = list(`
   select id, name from employees

@@ -40,18 +40,22 @@ export async function mayRead(db: Db, person: Person, taskId: string): Promise<b
   return task !== undefined;
 }
 
+export type Scope = RawBuilder<{ id: string; revision: string; elevatorCount: number }>;
+
 /** The tasks that belong on someone's phone now, with the revision of each one's file. */
 export function phoneScope(
   person: { id: string | RawBuilder<string>; role: Person['role'] },
   calendar: Calendar,
   nowMs: number,
-): RawBuilder<{ id: string; revision: string }> {
+): Scope {
   const endOfDay = (daysAhead: number): Date => new Date(calendar.startOfDayMs(nowMs, daysAhead + 1));
   const open = (people: RawBuilder<string>, when: RawBuilder<boolean>) => sql`
-    select t.id, t.revision # coalesce((select revision from history_revisions where client_id = t.client_id), 0) as revision
+    select t.id, t.revision # coalesce((select revision from history_revisions where client_id = t.client_id), 0) as revision,
+      cardinality(elevator_ids) as elevator_count
     from tasks t where assignee_id = ${people} and completed_at is null and not cancelled and ${when}`;
   const completed = (people: RawBuilder<string>, daysBack: number) => sql`
-    select id, revision from tasks where assignee_id = ${people} and completed_at >= ${new Date(nowMs - daysBack * dayMs)}`;
+    select id, revision, cardinality(elevator_ids)
+    from tasks where assignee_id = ${people} and completed_at >= ${new Date(nowMs - daysBack * dayMs)}`;
 
   const self = sql<string>`(${person.id})`;
   const parts = [
