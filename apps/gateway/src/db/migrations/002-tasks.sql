@@ -65,7 +65,8 @@ create table tasks (
 ) with (fillfactor = 85);
 create index tasks_open on tasks (assignee_id, scheduled_at) where completed_at is null and not cancelled;
 create index tasks_started on tasks (assignee_id, scheduled_at) where status in ('in_progress', 'awaiting_approval');
-create index tasks_completed on tasks (assignee_id, completed_at) where completed_at is not null;
+create index tasks_completed on tasks (assignee_id, completed_at, id) include (client_id)
+  where completed_at is not null;
 create index tasks_open_at_client on tasks (client_id) where completed_at is null;
 
 create table notifications (
