@@ -43,6 +43,15 @@ export function nameSharedSchemas(): void {
     z.globalRegistry.add(schema, { ...schema.meta(), ...samples[id], id });
 }
 
+const firstNamed = new Map<string, z.ZodType>();
+
+/** Names a schema that each gateway builds anew. A process has one registry, so the first stands for them all. */
+export function namedOnce(id: string, schema: z.ZodType): z.ZodType {
+  const named = firstNamed.get(id) ?? schema.meta({ id });
+  firstNamed.set(id, named);
+  return named;
+}
+
 /** Each named schema is generated both as an input and as an output, though most are only ever one. */
 export function componentsUsedBy(paths: unknown, schemas: Record<string, unknown>): Record<string, unknown> {
   const namesIn = (part: unknown): string[] =>

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { startGateway, type TestGateway } from '../../../../test/support/gateway';
 
 interface Operation {
@@ -31,6 +31,12 @@ it('describes each route, its replies and whether it needs credentials', async (
       if (security) expect((await fetch(gateway.url + path, { method })).status, path).toBe(401);
     }
   }
+});
+
+it('is the same from every gateway in a process', async () => {
+  const another = await startGateway();
+  onTestFinished(another.stop);
+  expect((await another.nobody.get('/docs/json')).body).toEqual(document);
 });
 
 it('holds exactly the components that it refers to', () => {

@@ -2,6 +2,7 @@ import { refuse } from '@emt/domain';
 import * as z from 'zod';
 import type { Context } from '../../context';
 import type { App } from '../../http/app';
+import { namedOnce } from '../../reference/components';
 import { erpLimits } from '../limits';
 import { Batch, pushReplySchema } from './batch';
 import { clientKind } from './clients';
@@ -19,7 +20,7 @@ export function recordRoutes(app: App, context: Context): void {
 
   function route<Sent extends { id: string }>(path: string, summary: string, kind: Kind<Sent>): void {
     const { name, schema, keyOf = ({ id }: Sent) => id, save } = kind;
-    const record = schema.meta({ id: `Erp${name}` });
+    const record = namedOnce(`Erp${name}`, schema);
     const body: z.ZodType = z
       .union([record, z.array(record).max(erpLimits.recordsPerPush)])
       .meta({ 'x-examples': { [name]: { value: examples[name] } } });
