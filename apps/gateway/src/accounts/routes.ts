@@ -6,15 +6,21 @@ import {
   passwordChangeSchema,
   refuse,
 } from '@emt/domain';
+import pLimit from 'p-limit';
 import * as z from 'zod';
 import type { Context } from '../context';
+import type { Queries } from '../db/database';
 import { ok, okReply, type App } from '../http/app';
 import { hashPassword, passwordMatches } from './passwords';
 import { revokeSessions } from './sessions';
 import { signIn } from './sign-in';
 import { throttled } from './throttle';
 
+const lookupsAtOnce = 2;
+
 export function signInRoute(app: App, context: Pick<Context, 'clock' | 'tokens' | 'company'>): void {
+  // At the start of a shift sign-ins queue here, and not for the connections that people at work need.
+  const inTurn = pLimit(lookupsAtOnce);
   app.post(
     '/login',
     {
@@ -29,7 +35,9 @@ export function signInRoute(app: App, context: Pick<Context, 'clock' | 'tokens' 
     },
     async (request, reply) => {
       const attempt = { ...request.body, installId: request.headers['x-install-id'], address: request.ip };
-      const outcome = await signIn(context, request.database, attempt);
+      const { run, transaction, waitFor } = request.database;
+      const database: Queries = { run: (work) => waitFor(inTurn(() => run(work))), transaction };
+      const outcome = await signIn(context, database, attempt);
       return outcome.ok ? outcome.value : reply.refuse(outcome);
     },
   );
