@@ -4,6 +4,8 @@ import { caller, password } from '../../../../test/support/api';
 import { createFakeClock, hourMs, minuteMs } from '../../../../test/support/clock';
 import { createTeam, type Team } from '../../../../test/support/company';
 import { startGateway } from '../../../../test/support/gateway';
+import { DatabaseUnavailable } from '../db/budget';
+import { createSignIn } from './sign-in';
 
 const clock = createFakeClock();
 const gateway = await startGateway({ clock, variables: { TRUSTED_PROXIES: 'loopback' } });
@@ -145,8 +147,24 @@ test('an address is throttled by its failures alone, so a depot can share one', 
     new Set(['200 ok']),
   );
 
-  await many(100, (_, n) => from('192.0.2.1', `GUESS${n}`, 'laptop', 'guess'));
+  expect(await many(112, (_, n) => from('192.0.2.1', `GUESS${n}`, 'laptop', 'guess'))).toEqual([
+    ...Array(100).fill('401 invalid_credentials'),
+    ...Array(12).fill('429 throttled'),
+  ]);
   expect(verdict(await from('192.0.2.1', code, 'new-phone'))).toBe('429 throttled');
   expect(verdict(await from('192.0.2.1', 'D1', 'phone-1'))).toBe('200 ok');
   expect(verdict(await from('192.0.2.2', code, 'new-phone'))).toBe('200 ok');
+});
+
+test('past 2,000 sign-ins under way the next is refused at once, until there is room again', async () => {
+  const signIn = createSignIn(gateway.context);
+  const attempt = { employeeCode: code, password, model: 'Phone', installId: 'phone', address: '192.0.2.3' };
+  const away = () => Promise.reject(new DatabaseUnavailable());
+  const crowd = Promise.allSettled(
+    Array.from({ length: 2000 }, () => signIn({ run: away, transaction: away }, attempt)),
+  );
+
+  expect(await signIn(gateway.context.database, attempt)).toMatchObject({ status: 429 });
+  await crowd;
+  expect(await signIn(gateway.context.database, attempt)).toMatchObject({ ok: true });
 });

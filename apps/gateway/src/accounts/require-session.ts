@@ -46,8 +46,8 @@ export function requireSession(
       idleS: countIn(request, 'x-idle-s') ?? 0,
       unsentCount: countIn(request, 'x-unsent'),
     };
-    const standing = await request.database.waitFor(read(credentials));
-    const caller = await authenticate(request.database, standing, credentials, clock.nowMs());
+    const state = await request.database.waitFor(read(credentials));
+    const caller = await authenticate(request.database, state, credentials, clock.nowMs());
     if (!caller.ok) return reply.refuse(caller);
     request.caller = caller.value;
   });

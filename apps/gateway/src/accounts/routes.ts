@@ -6,21 +6,16 @@ import {
   passwordChangeSchema,
   refuse,
 } from '@emt/domain';
-import pLimit from 'p-limit';
 import * as z from 'zod';
 import type { Context } from '../context';
-import type { Queries } from '../db/database';
 import { ok, okReply, type App } from '../http/app';
 import { hashPassword, passwordMatches } from './passwords';
 import { revokeSessions } from './sessions';
-import { signIn } from './sign-in';
+import { createSignIn } from './sign-in';
 import { throttled } from './throttle';
 
-const lookupsAtOnce = 2;
-
 export function signInRoute(app: App, context: Pick<Context, 'clock' | 'tokens' | 'company'>): void {
-  // At the start of a shift sign-ins queue here, and not for the connections that people at work need.
-  const inTurn = pLimit(lookupsAtOnce);
+  const signIn = createSignIn(context);
   app.post(
     '/login',
     {
@@ -35,9 +30,7 @@ export function signInRoute(app: App, context: Pick<Context, 'clock' | 'tokens' 
     },
     async (request, reply) => {
       const attempt = { ...request.body, installId: request.headers['x-install-id'], address: request.ip };
-      const { run, transaction, waitFor } = request.database;
-      const database: Queries = { run: (work) => waitFor(inTurn(() => run(work))), transaction };
-      const outcome = await signIn(context, database, attempt);
+      const outcome = await signIn(request.database, attempt);
       return outcome.ok ? outcome.value : reply.refuse(outcome);
     },
   );

@@ -22,7 +22,7 @@ export interface Session {
   rider: unknown;
 }
 
-export interface Standing {
+export interface SessionState {
   blocked: boolean;
   session: Session | null;
   epoch: string;
@@ -32,7 +32,7 @@ export interface Standing {
 /** JSON to read along with a session, for a route that may then need no read of its own. It sees `employees`. */
 export type Rider = (argument: RawBuilder<string>) => RawBuilder<unknown>;
 
-const standingsOf = (keys: readonly SessionKey[], rider: Rider): RawBuilder<Standing> => sql`
+const statesOf = (keys: readonly SessionKey[], rider: Rider): RawBuilder<SessionState> => sql`
   select epoch, restored_at, ${isBlocked(sql`asked.install_id`)} as blocked, (
     select json_build_object(
       'employee', json_build_object(
@@ -58,9 +58,9 @@ const standingsOf = (keys: readonly SessionKey[], rider: Rider): RawBuilder<Stan
 export function createSessionReader(
   database: Queries,
   rider: Rider = () => sql`null`,
-): (key: SessionKey) => Promise<Standing> {
+): (key: SessionKey) => Promise<SessionState> {
   return createConvoy(
     sessionsPerRead,
-    async (keys) => (await database.run((db) => standingsOf(keys, rider).execute(db))).rows,
+    async (keys) => (await database.run((db) => statesOf(keys, rider).execute(db))).rows,
   );
 }

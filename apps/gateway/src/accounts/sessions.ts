@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/connection';
 import type { Queries } from '../db/database';
 import { writeTogether } from '../db/statements';
-import type { Session, SessionKey, Standing } from './session-reader';
+import type { Session, SessionKey, SessionState } from './session-reader';
 
 /** Who is asking, and of which database: `epoch` changes when it is restored from a backup. */
 export interface Caller {
@@ -48,7 +48,7 @@ async function noteVisit(
 /** Checks the device, then the employee and the session. */
 export async function authenticate(
   database: Queries,
-  { blocked, session, epoch, restoredAt }: Standing,
+  { blocked, session, epoch, restoredAt }: SessionState,
   credentials: Credentials,
   nowMs: number,
 ): Promise<Outcome<Caller>> {

@@ -1,9 +1,16 @@
 import { refuse, type LoginReply, type Outcome } from '@emt/domain';
 import type { Context } from '../context';
 import type { Queries } from '../db/database';
+import { createQueue } from '../db/queue';
 import { bindDevice } from '../devices/binding';
 import { passwordMatches } from './passwords';
 import { throttled } from './throttle';
+
+type Needs = Pick<Context, 'clock' | 'tokens' | 'company'>;
+
+const lookupsAtOnce = 2;
+/** About as many as one process can hash before a phone gives up waiting. */
+const maxUnderWay = 2000;
 
 interface SignIn {
   employeeCode: string;
@@ -14,8 +21,8 @@ interface SignIn {
 }
 
 /** The device's state is revealed only after a correct password. */
-export async function signIn(
-  { clock, tokens, company }: Pick<Context, 'clock' | 'tokens' | 'company'>,
+async function signIn(
+  { clock, tokens, company }: Needs,
   database: Queries,
   { employeeCode, password, model, installId, address }: SignIn,
 ): Promise<Outcome<LoginReply>> {
@@ -59,4 +66,20 @@ export async function signIn(
       value: { token: await tokens.issue(employee, session.id), employee, company },
     };
   });
+}
+
+/** Keeps the start of a shift from holding up the people who are already at work. */
+export function createSignIn(
+  needs: Needs,
+): (database: Queries, attempt: SignIn) => Promise<Outcome<LoginReply>> {
+  const inTurn = createQueue(lookupsAtOnce);
+  let underWay = 0;
+
+  return async ({ run, transaction }, attempt) => {
+    if (underWay >= maxUnderWay)
+      return refuse('throttled', 'Too many people are signing in. Wait and try again.');
+    underWay++;
+    const database: Queries = { run: (work) => inTurn(() => run(work)), transaction };
+    return signIn(needs, database, attempt).finally(() => underWay--);
+  };
 }

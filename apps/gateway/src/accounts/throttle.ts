@@ -33,9 +33,20 @@ async function count(db: Db, key: string, nowMs: number): Promise<number> {
   return counted.count;
 }
 
+async function failures(db: Db, key: string, nowMs: number): Promise<number> {
+  const counted = await db
+    .selectFrom('signInFailures')
+    .select('count')
+    .where('key', '=', key)
+    .where('resetsAt', '>', new Date(nowMs))
+    .executeTakeFirst();
+  return counted?.count ?? 0;
+}
+
 /**
  * Checks a password unless too many have been wrong. Only failures use an allowance up, so a whole depot can sign
- * in from one address. An account's attempt is counted before the check, so that a burst cannot outrun the count.
+ * in from one address. An account's attempt is counted before the check, and the address is looked at again
+ * after it, so that a burst outruns neither limit.
  */
 export async function throttled(
   database: Queries,
@@ -45,22 +56,22 @@ export async function throttled(
   const accountKey = keyOf('account', employeeCode, fromBoundDevice);
   const addressKey = keyOf('address', address);
 
-  const allowed = await database.run(async (db) => {
-    const addressSpent = db
-      .selectFrom('signInFailures')
-      .select('key')
-      .where('key', '=', addressKey)
-      .where('resetsAt', '>', new Date(nowMs))
-      .where('count', '>=', failuresPerAddress);
-    if (!fromBoundDevice && (await addressSpent.executeTakeFirst())) return false;
-    return (await count(db, accountKey, nowMs)) <= failuresPerAccount;
-  });
+  const addressIsSpent = async (db: Db): Promise<boolean> =>
+    !fromBoundDevice && (await failures(db, addressKey, nowMs)) >= failuresPerAddress;
+
+  const allowed = await database.run(
+    async (db) => !(await addressIsSpent(db)) && (await count(db, accountKey, nowMs)) <= failuresPerAccount,
+  );
   if (!allowed) return 'throttled';
 
-  if (await isRight()) {
-    await database.run((db) => db.deleteFrom('signInFailures').where('key', '=', accountKey).execute());
+  const right = await isRight();
+  return database.run(async (db) => {
+    if (!right)
+      return fromBoundDevice || (await count(db, addressKey, nowMs)) <= failuresPerAddress
+        ? 'wrong'
+        : 'throttled';
+    if (await addressIsSpent(db)) return 'throttled';
+    await db.deleteFrom('signInFailures').where('key', '=', accountKey).execute();
     return 'right';
-  }
-  if (!fromBoundDevice) await database.run((db) => count(db, addressKey, nowMs));
-  return 'wrong';
+  });
 }
