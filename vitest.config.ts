@@ -5,7 +5,7 @@ export default defineConfig({
   test: {
     include: ['{packages,apps/gateway,dev,test}/**/*.test.ts'],
     exclude: ['**/node_modules/**', 'test/bundles/**'],
-    // Loading the gateway takes longer than most files run, and nothing under test keeps state in a module.
+    // Loading the gateway takes longer than most files run.
     isolate: false,
     // More would use up the connections of a PostgreSQL with default settings.
     maxWorkers: Math.min(availableParallelism(), 4),

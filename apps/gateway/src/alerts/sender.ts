@@ -100,12 +100,12 @@ export function createSender(needs: SenderNeeds, stopping: AbortSignal, onFinish
       await escalateDue(needs, now());
       while (!stopping.aborted && (await expireOverdue(needs, now())));
 
+      const report = printing.size === 0 && (await database.run((db) => takeUnprinted(db, now())));
+      if (report) track(printing, attachPdf(needs, report));
+
       const room = clock.nowMs() < pausedUntilMs ? 0 : Math.min(allowance, messagesAtOnce - sending.size);
       const turns = room > 0 ? await database.run((db) => takeTurns(settings, db, room, now())) : [];
       for (const turn of turns) track(sending, send(turn));
-
-      const report = printing.size === 0 && (await database.run((db) => takeUnprinted(db, now())));
-      if (report) track(printing, attachPdf(needs, report));
       return turns.length;
     },
 

@@ -4,14 +4,17 @@ import { createQueryBuilders, type Db } from './connection';
 
 const maxAttempts = 3;
 
+/** For a transaction that had better fail soon than wait. */
+export interface Timeouts {
+  lockMs: number;
+  statementMs: number;
+}
+
 export interface Queries {
   /** Runs statements that each commit by themselves. */
   run: <T>(work: (db: Db) => Promise<T>) => Promise<T>;
-  /**
-   * `work` runs again if it loses a race, so it must have no effect outside the database that cannot be repeated.
-   * It fails if it has to wait longer than `lockWaitMs` for a lock.
-   */
-  transaction: <T>(work: (db: Db) => Promise<T>, lockWaitMs?: number) => Promise<T>;
+  /** `work` runs again if it loses a race, so it must have no effect outside the database that cannot be repeated. */
+  transaction: <T>(work: (db: Db) => Promise<T>, timeouts?: Timeouts) => Promise<T>;
 }
 
 /** One request's calls, which share the 9.5 s between them. */
@@ -23,6 +26,8 @@ export interface RequestQueries extends Queries {
 /** Each call gives up with `DatabaseUnavailable` after 9.5 s, waits for the pool and for locks included. */
 export interface Database extends Queries {
   forRequest: () => RequestQueries;
+  /** How many connections could be had without waiting. Negative while there is a queue for them. */
+  spareConnections: () => number;
   close: () => Promise<void>;
 }
 
@@ -35,13 +40,16 @@ const lostRace = (error: unknown): boolean => hasCode(error, /^(40P01|23505)$/);
 /** Connection faults, lack of resources, timeouts, shutdowns, and a primary that has become read-only. */
 const isOutage = (error: unknown): boolean => hasCode(error, /^(08|53|57|25P03|25006)/);
 
+const beginWith = ({ lockMs, statementMs }: Timeouts): string =>
+  `begin; set local lock_timeout = ${lockMs}; set local statement_timeout = ${statementMs}`;
+
 async function transact<T>(
   connection: pg.PoolClient,
   work: () => Promise<T>,
-  lockWaitMs?: number,
+  timeouts?: Timeouts,
 ): Promise<T> {
   for (let attempt = 1; ; attempt++) {
-    await connection.query(lockWaitMs ? `begin; set local lock_timeout = ${lockWaitMs}` : 'begin');
+    await connection.query(timeouts ? beginWith(timeouts) : 'begin');
     try {
       const result = await work();
       await connection.query('commit');
@@ -100,9 +108,9 @@ export function openDatabase(url: string, connections: number): Database {
     return {
       waitFor,
       run: (work) => withConnection(waitFor, (connection) => work(builderFor(connection))),
-      transaction: (work, lockWaitMs) =>
+      transaction: (work, timeouts) =>
         withConnection(waitFor, (connection) =>
-          transact(connection, () => work(builderFor(connection)), lockWaitMs),
+          transact(connection, () => work(builderFor(connection)), timeouts),
         ),
     };
   }
@@ -110,7 +118,8 @@ export function openDatabase(url: string, connections: number): Database {
   return {
     forRequest,
     run: (work) => forRequest().run(work),
-    transaction: (work, lockWaitMs) => forRequest().transaction(work, lockWaitMs),
+    transaction: (work, timeouts) => forRequest().transaction(work, timeouts),
+    spareConnections: () => connections - pool.totalCount + pool.idleCount - pool.waitingCount,
     close: () => pool.end(),
   };
 }

@@ -62,5 +62,4 @@ export type Tables = { [C in Collection]: Stored<Rows[C]> } & {
   pastVisits: Stored<{ elevatorId: string; taskId: string; at: string; content: JSONColumnType<PastVisit> }>;
   sealedReports: { taskId: string; content: string; fingerprint: string };
   syncEpoch: { epoch: Generated<string>; restoredAt: Date | null };
-  syncCursors: Stored<{ employeeId: string; cursor: string; held: string }>;
 };

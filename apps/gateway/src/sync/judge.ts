@@ -25,8 +25,7 @@ export interface TaskUpdate {
 }
 
 export interface Judgement {
-  /** For each batch. */
-  results: EntryResult[][];
+  results: Map<Batch, EntryResult[]>;
   updates: TaskUpdate[];
   /** The verdicts to record. */
   audit: { batch: Batch; id: string; entry: Entry | null; refusal: Refusal | null }[];
@@ -82,11 +81,11 @@ export function judge(
     return refusal;
   }
 
-  const results = batches.map((batch) =>
-    batch.received.map((received): EntryResult => {
+  const resultsOf = (batch: Batch): EntryResult[] =>
+    batch.received.map((received) => {
       const refusal = verdictOn(batch, received);
       return refusal ? { id: received.givenId, ...refusal } : { id: received.givenId ?? '', ok: true };
-    }),
-  );
+    });
+  const results = new Map(batches.map((batch) => [batch, resultsOf(batch)]));
   return { results, updates: [...updates.values()], audit };
 }

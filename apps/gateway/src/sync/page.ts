@@ -1,6 +1,6 @@
 import type { Employee, TaskNotification } from '@emt/domain';
 import { sql, type RawBuilder } from 'kysely';
-import type { Queries } from '../db/database';
+import type { Database } from '../db/database';
 import { instantText, taskFileJson, templateVersionsOfTask } from '../tasks/file-query';
 import { readableBy } from '../tasks/scope';
 import type { Survey } from './survey';
@@ -9,7 +9,7 @@ const tasksPerPage = 100;
 /** A finished task of many elevators is large, so a page also ends once it holds this many. */
 const elevatorsPerPage = 400;
 
-/** PostgreSQL gives a statement one core, so a long page is assembled on several connections at once. */
+/** PostgreSQL gives a statement one core, so a long page is assembled on up to half of the spare connections. */
 const maxConnections = 3;
 const minTasksPerConnection = 12;
 
@@ -46,8 +46,9 @@ const parcelsOf = (employee: Employee, ids: string[]): RawBuilder<Parcel> => sql
   from tasks where id = any(${ids}) and ${readableBy(employee)} is true`;
 
 /** Leaves out any task that has just gone to someone else. */
-export async function readParcels(database: Queries, employee: Employee, ids: string[]): Promise<Parcel[]> {
-  const size = Math.max(minTasksPerConnection, Math.ceil(ids.length / maxConnections));
+export async function readParcels(database: Database, employee: Employee, ids: string[]): Promise<Parcel[]> {
+  const connections = Math.max(1, Math.min(maxConnections, Math.ceil(database.spareConnections() / 2)));
+  const size = Math.max(minTasksPerConnection, Math.ceil(ids.length / connections));
   const slices = Array.from({ length: Math.ceil(ids.length / size) }, (_, index) =>
     database.run((db) => parcelsOf(employee, ids.slice(index * size, (index + 1) * size)).execute(db)),
   );

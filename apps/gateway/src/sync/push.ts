@@ -1,13 +1,13 @@
-import type { EntryResult, Report } from '@emt/domain';
+import type { EntryResult, MediaItem, Report } from '@emt/domain';
 import type { Context } from '../context';
 import type { Db } from '../db/connection';
 import { createConvoy } from '../db/convoy';
-import type { RequestQueries } from '../db/database';
+import type { Queries, RequestQueries, Timeouts } from '../db/database';
 import { insertRows, writeTogether, type Statement } from '../db/statements';
 import { eventWrites } from '../erp/events/writes';
 import { seal } from '../reports/seal';
 import { auditWrites } from './audit';
-import type { Batch } from './batch';
+import { wellFormedIn, type Batch } from './batch';
 import { historyRenewals, pastVisitWrites } from './history-writes';
 import { judge, type Judgement } from './judge';
 import { recordWrites } from './record-writes';
@@ -22,8 +22,8 @@ type Needs = Pick<
 export type Push = (database: RequestQueries, batch: Batch) => Promise<EntryResult[]>;
 
 const batchesPerTransaction = 8;
-/** How long batches that share a transaction may be held up by a lock that only one of them needs. */
-const sharedLockWaitMs = 250;
+/** How long batches that share a transaction may be held up by what only one of them needs. */
+const sharedTimeouts: Timeouts = { lockMs: 250, statementMs: 2000 };
 
 /** The rows that batches leave, apart from their alerts. */
 export function batchWrites(
@@ -51,33 +51,51 @@ async function judgeAndWrite(needs: Needs, db: Db, batches: readonly Batch[]): P
   return judgement;
 }
 
-async function afterCommit(needs: Needs, { results, updates, audit }: Judgement): Promise<EntryResult[][]> {
-  if (updates.some(({ before, file }) => before.statusChanges !== file.statusChanges)) needs.alerts.rouse();
-  for (const { refusal } of audit) if (refusal) needs.metrics.refusedEntries.inc({ reason: refusal.reason });
-  for (const { before, file } of updates) {
-    for (const item of before.media.filter(({ id }) => !file.media.some((kept) => kept.id === id))) {
+function announce({ alerts, metrics }: Needs, { updates, audit }: Judgement): void {
+  if (updates.some(({ before, file }) => before.statusChanges !== file.statusChanges)) alerts.rouse();
+  for (const { refusal } of audit) if (refusal) metrics.refusedEntries.inc({ reason: refusal.reason });
+}
+
+const mediaDeleted = ({ updates }: Judgement, batch: Batch): MediaItem[] =>
+  updates
+    .flatMap(({ before, file }) =>
+      before.media.filter(({ id }) => !file.media.some((kept) => kept.id === id)),
+    )
+    .filter(({ taskId }) => wellFormedIn(batch).some(({ payload }) => payload.taskId === taskId));
+
+/**
+ * Batches that arrive while another is being written share the next transaction. If that fails or is slow, each
+ * tries again alone, so a batch is only ever failed by what it needs itself.
+ */
+export function createPush(needs: Needs): Push {
+  async function commit(
+    database: Queries,
+    batches: readonly Batch[],
+    timeouts?: Timeouts,
+  ): Promise<Judgement> {
+    const judgement = await database.transaction((db) => judgeAndWrite(needs, db, batches), timeouts);
+    announce(needs, judgement);
+    return judgement;
+  }
+
+  const share = createConvoy(batchesPerTransaction, async (batches: readonly Batch[]) => {
+    const judgement = await commit(needs.database, batches, sharedTimeouts).catch((error: unknown) => {
+      needs.log.warn(
+        { err: error, batches: batches.length },
+        'a shared transaction failed, so each batch goes alone',
+      );
+      return null;
+    });
+    return batches.map(() => judgement);
+  });
+
+  return async (database, batch) => {
+    const judgement = (await database.waitFor(share(batch))) ?? (await commit(database, [batch]));
+    for (const item of mediaDeleted(judgement, batch)) {
       await needs.volume
         .discard(item)
         .catch((error: unknown) => needs.log.error({ err: error }, 'a deleted file was left behind'));
     }
-  }
-  return results;
-}
-
-/**
- * Batches that arrive while another is being written share the next transaction. If that fails, each tries again
- * alone, so a batch is only ever failed or kept waiting by what it needs itself.
- */
-export function createPush(needs: Needs): Push {
-  const together = createConvoy(batchesPerTransaction, async (batches: readonly Batch[]) =>
-    afterCommit(
-      needs,
-      await needs.database.transaction((db) => judgeAndWrite(needs, db, batches), sharedLockWaitMs),
-    ),
-  );
-  const alone: Push = async (database, batch) =>
-    (await afterCommit(needs, await database.transaction((db) => judgeAndWrite(needs, db, [batch])))).flat();
-
-  return async (database, batch) =>
-    (await database.waitFor(together(batch).catch(() => null))) ?? alone(database, batch);
+    return judgement.results.get(batch) ?? [];
+  };
 }

@@ -78,3 +78,20 @@ test('a batch that the database will not take fails alone', async () => {
   expect(outcomes).toMatchObject([{ status: 'rejected' }, { value: ['ok'] }]);
   expect((await gateway.erp.task(sound.id)).scans).toHaveLength(1);
 });
+
+test('a batch that is slow to write fails no other', async () => {
+  await gateway.query(`
+    create function stall() returns trigger language plpgsql as
+    'begin while not pg_try_advisory_xact_lock(1) loop perform pg_sleep(0.02); end loop; return new; end'`);
+  await gateway.query(
+    `create trigger stall before insert on scans for each row when (new.raw_code = 'slow') execute function stall()`,
+  );
+  const [slow, quick] = [await team.addTask(), await otherTeam.addTask()];
+  let waiting;
+  await database.transaction(async (db) => {
+    await sql`select pg_advisory_xact_lock(1)`.execute(db);
+    waiting = send(technician, entriesFor(slow.id).scan('slow'));
+    expect(await send(stranger, entriesFor(quick.id).scan('code'))).toEqual(['ok']);
+  });
+  expect(await waiting).toEqual(['ok']);
+});

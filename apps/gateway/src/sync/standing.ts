@@ -75,10 +75,10 @@ function readFacts(batches: readonly Batch[], entries: Entry[], taskIds: string[
     select
       to_json(array(select ${fileJson} from tasks where id = any(${taskIds}))) as files,
       to_json(array(
-        select unnest(array(
-          select json_build_array(employee_id, id, refusal) from outbox_entries
-          where employee_id = sent.employee and id = any(sent.ids)))
-        from json_to_recordset(${JSON.stringify(sent)}) sent (employee text, ids uuid[]))) as verdicts,
+        select verdict
+        from json_to_recordset(${JSON.stringify(sent)}) sent (employee text, ids uuid[]), unnest(ids) entry_id, lateral (
+          select json_build_array(employee_id, id, refusal) as verdict from outbox_entries
+          where employee_id = sent.employee and id = entry_id limit 1) recorded)) as verdicts,
       to_json(array(select qr_code from elevators where qr_code = any(${codes}))) as codes,
       to_json(array(select json_build_array(id, task_id) from media where id = any(${mediaIds}))) as media`;
 }

@@ -56,3 +56,11 @@ test('each word may be in the id, the client or the assignee, and all must be so
     },
   ]);
 });
+
+test('a search of more than 20 words is refused, and says so', async () => {
+  expect(await pagesOf(supervisor, 'job/108 '.repeat(20))).toEqual([[idOf(108)]]);
+  expect(await supervisor.get(`/tasks?q=${'a+'.repeat(21)}`)).toMatchObject({
+    status: 422,
+    body: { message: expect.stringContaining('20 words') },
+  });
+});

@@ -28,7 +28,7 @@ export async function searchArchive(
     ...[...new Set(searchWords(q))].map(mentions),
   ];
   const newest = sql.raw(`order by completed_at desc, tasks.id desc limit ${pageSize + 1}`);
-  // Each person's newest come straight off an index, so a page costs the same however long the history.
+  // Each person's newest come straight off an index, which only a search for something rare reads to its end.
   const { rows } = await sql<Row>`
     with found as (
       select tasks.id, person.name from employees person,

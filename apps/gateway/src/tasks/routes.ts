@@ -1,4 +1,4 @@
-import { archivePageSchema, erpId, refuse, taskReplySchema, text } from '@emt/domain';
+import { archivePageSchema, erpId, refuse, searchWords, taskReplySchema, text } from '@emt/domain';
 import * as z from 'zod';
 import type { Context } from '../context';
 import type { App } from '../http/app';
@@ -7,8 +7,11 @@ import { searchArchive } from './archive';
 import { readTaskFile } from './files';
 import { mayRead } from './scope';
 
+const maxWords = 20;
+
 const searchSchema = z.object({
   q: text(200)
+    .refine((q) => searchWords(q).length <= maxWords, `A search holds at most ${maxWords} words`)
     .default('')
     .describe("Words to find in the task's id, the client, the contract or the assignee."),
   after: erpId.or(z.literal('')).default(''),

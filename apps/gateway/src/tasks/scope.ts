@@ -11,7 +11,7 @@ const dayMs = 24 * 60 * 60 * 1000;
 export const daysAheadOnPhone = 7;
 
 /** A supervisor's direct reports, plus anyone else who has no active supervisor. */
-export const teamOf = (supervisorId: string | RawBuilder<unknown>): RawBuilder<string> => sql`(
+const teamOf = (supervisorId: string | RawBuilder<unknown>): RawBuilder<string> => sql`(
   select member.id from employees member
   left join employees boss on boss.id = member.supervisor_id and boss.active and boss.role = 'supervisor'
   where member.id <> ${supervisorId} and coalesce(boss.id, ${supervisorId}) = ${supervisorId})`;

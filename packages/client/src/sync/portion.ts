@@ -24,8 +24,8 @@ export function createPortion(clock: Clock, least: number, most: number): Portio
       if (result.ok) size = clock.nowMs() - startMs < briskMs ? Math.min(ceiling, size * 2) : size;
       else if (result.reason === 'too_large') size = ceiling = half(amount);
       else if (result.reason === 'internal') size = half(amount);
-      // A slow link times out, and some proxies hang up on a large body without a 413.
-      else if (result.reason === 'unreachable') size = half(size);
+      // A slow link or database times out, and some proxies hang up on a large body without a 413.
+      else if (result.reason === 'unreachable' || result.reason === 'unavailable') size = half(size);
       return result;
     },
     reset() {

@@ -61,7 +61,8 @@ create table tasks (
   version integer not null default 1,
   revision bigint not null default new_revision(),
   check ((frozen is not null) = (status in ('awaiting_approval', 'completed'))),
-  check ((completed_at is not null) = (status = 'completed'))
+  check ((completed_at is not null) = (status = 'completed')),
+  check (not (cancelled and status = 'completed'))
 ) with (fillfactor = 85);
 create index tasks_open on tasks (assignee_id, scheduled_at) where completed_at is null and not cancelled;
 create index tasks_started on tasks (assignee_id, scheduled_at) where status in ('in_progress', 'awaiting_approval');
