@@ -10,6 +10,9 @@ import { blame } from './command';
 
 const browserApp = fileURLToPath(new URL('../../../mobile/dist', import.meta.url));
 
+/** Past Node's default of 511, a crowd's connections are dropped and tried again only seconds later. */
+const backlog = 4096;
+
 /** One serving process, with the real clock and the real adapters. It stops when it is signalled. */
 export async function serve(settings: Settings, log: FastifyBaseLogger): Promise<void> {
   const database = openDatabase(
@@ -31,7 +34,7 @@ export async function serve(settings: Settings, log: FastifyBaseLogger): Promise
   // Constructing one is what makes this process answer the primary's requests for metrics.
   new AggregatorRegistry();
 
-  await app.listen({ host: settings.HOST, port: settings.PORT }).catch(blame('HOST and PORT'));
+  await app.listen({ host: settings.HOST, port: settings.PORT, backlog }).catch(blame('HOST and PORT'));
 
   // A terminal signals every process, and then the primary signals this one again.
   await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
