@@ -26,8 +26,6 @@ export interface RequestQueries extends Queries {
 /** Each call gives up with `DatabaseUnavailable` after 9.5 s, waits for the pool and for locks included. */
 export interface Database extends Queries {
   forRequest: () => RequestQueries;
-  /** How many connections could be had without waiting. Negative while there is a queue for them. */
-  spareConnections: () => number;
   close: () => Promise<void>;
 }
 
@@ -119,7 +117,6 @@ export function openDatabase(url: string, connections: number): Database {
     forRequest,
     run: (work) => forRequest().run(work),
     transaction: (work, timeouts) => forRequest().transaction(work, timeouts),
-    spareConnections: () => connections - pool.totalCount + pool.idleCount - pool.waitingCount,
     close: () => pool.end(),
   };
 }

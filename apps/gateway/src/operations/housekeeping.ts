@@ -1,7 +1,9 @@
 import type { Context } from '../context';
+import { dropParcelsPackedBefore } from '../sync/parcels';
 
 const hourMs = 60 * 60 * 1000;
 const abandonedAfterMs = 30 * 24 * hourMs;
+const parcelsKeptMs = 14 * 24 * hourMs;
 
 /** Removes what can no longer matter. Work, files and the audit trail are never purged. */
 export async function tidy({
@@ -12,6 +14,7 @@ export async function tidy({
   const nowMs = clock.nowMs();
   await database.run(async (db) => {
     await db.deleteFrom('signInFailures').where('resetsAt', '<', new Date(nowMs)).execute();
+    await dropParcelsPackedBefore(db, new Date(nowMs - parcelsKeptMs));
   });
   await volume.dropPartialsBefore(nowMs - abandonedAfterMs);
 }

@@ -1,56 +1,85 @@
 import type { Employee, TaskNotification } from '@emt/domain';
 import { sql, type RawBuilder } from 'kysely';
-import type { Database } from '../db/database';
+import type { Db } from '../db/connection';
+import type { Statement } from '../db/statements';
 import { instantText, taskFileJson, templateVersionsOfTask } from '../tasks/file-query';
-import { readableBy } from '../tasks/scope';
-import type { Survey } from './survey';
+import { fileRevision, readableBy } from '../tasks/scope';
+import { digestOf } from './cursors';
 
-const tasksPerPage = 100;
-/** A finished task of many elevators is large, so a page also ends once it holds this many. */
-const elevatorsPerPage = 400;
-
-/** PostgreSQL gives a statement one core, so a long page is assembled on up to half of the spare connections. */
-const maxConnections = 3;
-const minTasksPerConnection = 12;
-
-/** A task's file, with what has to travel beside it. */
+/**
+ * A task's file with what has to travel beside it. Assembling one reads a dozen tables, so it is done once for each
+ * revision and then kept for the next phone. A parcel is only ever found by its revision, so none can be stale.
+ */
 export interface Parcel {
-  id: string;
-  /** As bytes, since Node is slow to decode and encode text that is not all ASCII. */
-  fileJson: Buffer;
+  label: Label;
+  /** JSON, as bytes, since Node is slow to decode and encode text that is not all ASCII. */
+  file: Buffer;
+}
+
+export interface Label {
+  taskId: string;
+  assigneeId: string;
   templateId: string;
   templateVersions: number[];
+  /** For the assignee. */
   notification: TaskNotification | null;
 }
 
-/** The ids of as many of these tasks as make one page. */
-export function firstPageOf(tasks: Survey['scope']): string[] {
-  const ids: string[] = [];
-  let elevators = 0;
-  for (const [id, , elevatorCount] of tasks) {
-    if (ids.length === tasksPerPage || elevators >= elevatorsPerPage) break;
-    ids.push(id);
-    elevators += elevatorCount;
-  }
-  return ids;
+const notification = sql`case when frozen is null then (
+  select to_json(latest) from (
+    select id, kind, task_id as "taskId", ${sql.raw(instantText('at'))} as at from notifications
+    where task_id = tasks.id and employee_id = tasks.assignee_id order by seq desc limit 1) latest) end`;
+
+const labelAndFile = sql`
+  json_build_object(
+    'taskId', id, 'assigneeId', assignee_id, 'templateId', checklist_template_id,
+    'templateVersions', ${templateVersionsOfTask}, 'notification', ${notification}),
+  convert_to(${taskFileJson}::text, 'UTF8')`;
+
+/** A release that assembles files differently must not take another's parcels. */
+const format = digestOf(labelAndFile.toOperationNode());
+
+const pack = (which: RawBuilder<boolean>, now: Date): Statement => sql`
+  insert into parcels (task_id, revision, format, packed_at, label, file)
+  select id, ${fileRevision}, ${format}, ${now}, ${labelAndFile} from tasks where ${which} order by id
+  on conflict (task_id) do update set revision = excluded.revision, format = excluded.format,
+    packed_at = excluded.packed_at, label = excluded.label, file = excluded.file`;
+
+/** For tasks that phones are about to ask for. */
+export async function packAhead(db: Db, taskIds: readonly string[], now: Date): Promise<void> {
+  if (taskIds.length > 0) await pack(sql`id = any(${taskIds})`, now).execute(db);
 }
 
-const parcelsOf = (employee: Employee, ids: string[]): RawBuilder<Parcel> => sql`
-  select id, convert_to(${taskFileJson}::text, 'UTF8') as file_json,
-    checklist_template_id as template_id, to_json(${templateVersionsOfTask}) as template_versions,
-    case when assignee_id = ${employee.id} and frozen is null then (
-      select to_json(latest) from (
-        select id, kind, task_id as "taskId", ${sql.raw(instantText('at'))} as at from notifications
-        where task_id = tasks.id and employee_id = tasks.assignee_id order by seq desc limit 1) latest)
-    end as notification
-  from tasks where id = any(${ids}) and ${readableBy(employee)} is true`;
-
-/** Leaves out any task that has just gone to someone else. */
-export async function readParcels(database: Database, employee: Employee, ids: string[]): Promise<Parcel[]> {
-  const connections = Math.max(1, Math.min(maxConnections, Math.ceil(database.spareConnections() / 2)));
-  const size = Math.max(minTasksPerConnection, Math.ceil(ids.length / connections));
-  const slices = Array.from({ length: Math.ceil(ids.length / size) }, (_, index) =>
-    database.run((db) => parcelsOf(employee, ids.slice(index * size, (index + 1) * size)).execute(db)),
+/** In the order asked for. One that has changed since is given as it is now, unless it has gone to someone else. */
+export async function readParcels(
+  db: Db,
+  employee: Employee,
+  revisions: ReadonlyMap<string, string>,
+  now: Date,
+): Promise<Parcel[]> {
+  if (revisions.size === 0) return [];
+  const ids = [...revisions.keys()];
+  const { rows: kept } = await sql<Parcel>`
+    select label, file from parcels
+    where task_id = any(${ids}) and revision = any(${[...revisions.values()]}) and format = ${format}`.execute(
+    db,
   );
-  return (await Promise.all(slices)).flatMap(({ rows }) => rows);
+  const found = new Map(kept.map((parcel) => [parcel.label.taskId, parcel]));
+
+  const lacking = ids.filter((id) => !found.has(id));
+  if (lacking.length > 0) {
+    // `is true` keeps the planner from starting at the people, and reading all of their tasks.
+    const which = sql<boolean>`id = any(${lacking}) and ${readableBy(employee)} is true`;
+    const { rows: packed } = await sql<Parcel>`${pack(which, now)} returning label, file`.execute(db);
+    for (const parcel of packed) found.set(parcel.label.taskId, parcel);
+  }
+  return ids.map((id) => found.get(id)).filter((parcel) => parcel !== undefined);
+}
+
+export async function dropParcelsPackedBefore(db: Db, cutoff: Date): Promise<void> {
+  await sql`
+    delete from parcels
+    where task_id = any(array(select task_id from parcels where packed_at < ${cutoff} for update skip locked))`.execute(
+    db,
+  );
 }

@@ -3,7 +3,9 @@ import { createFakeClock, dayMs, hourMs } from '../../../../test/support/clock';
 import { createTeam, template } from '../../../../test/support/company';
 import { entriesFor, submitVisit } from '../../../../test/support/entries';
 import { startGateway } from '../../../../test/support/gateway';
+import { tidy } from '../operations/housekeeping';
 import { beginNewEpoch } from './epoch';
+import { readParcels } from './parcels';
 
 const clock = createFakeClock();
 const gateway = await startGateway({ clock });
@@ -220,6 +222,43 @@ test("someone who is no longer a supervisor loses the team's tasks at the next p
     })),
   );
   expect((await supervisor.sync(cursor)).removed).toMatchObject([{ id: task.id }]);
+});
+
+test('a file is assembled once for each revision, and only its assignee gets its notification', async () => {
+  const task = await team.addTask();
+  const packings = async () => gateway.query(`select xmin::text from parcels where task_id = '${task.id}'`);
+  const pushed = await packings();
+  const [own, teams] = [await technician.sync(), await supervisor.sync()];
+  expect([own.tasks, teams.tasks]).toEqual(Array(2).fill([await gateway.erp.task(task.id)]));
+  expect([own.notifications.length, teams.notifications.length]).toEqual([1, 0]);
+  expect(await packings()).toEqual(pushed);
+
+  await gateway.erp.save('clients', { ...team.client, address: 'Moved' });
+  expect((await technician.sync()).tasks).toMatchObject([{ client: { address: 'Moved' } }]);
+});
+
+test.each([
+  ['is of another release', () => gateway.query(`update parcels set format = 'other', file = '{}'`)],
+  [
+    'has been tidied away',
+    async () => {
+      await tidy({ ...gateway.context, clock: { nowMs: () => clock.nowMs() + 15 * dayMs } });
+      expect(await gateway.query('select from parcels')).toEqual([]);
+    },
+  ],
+])('a kept file that %s is assembled again', async (_, spoil) => {
+  const task = await team.addTask();
+  await spoil();
+  expect((await technician.sync()).tasks).toEqual([await gateway.erp.task(task.id)]);
+});
+
+test('a task that goes to someone else in the middle of a pull is not sent', async () => {
+  const [kept, taken] = [await team.addTask(), await team.addTask({ assigneeId: team.colleague.id })];
+  const outdated = new Map([kept, taken].map(({ id }) => [id, '0']));
+  const parcels = await gateway.context.database.run((db) =>
+    readParcels(db, technician.employee, outdated, new Date()),
+  );
+  expect(parcels.map(({ label }) => label.taskId)).toEqual([kept.id]);
 });
 
 test('a chosen language comes back in the profile', async () => {

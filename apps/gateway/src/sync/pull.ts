@@ -1,20 +1,37 @@
 import type { SyncReply } from '@emt/domain';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
-import type { RequestQueries } from '../db/database';
+import type { Db } from '../db/connection';
+import type { Queries } from '../db/database';
 import { templateKey, type TemplateRef } from '../tasks/templates';
 import { digestOf, isCursorOf, remember, type Held } from './cursors';
-import { firstPageOf, readParcels, type Parcel } from './page';
+import { readParcels, type Label } from './parcels';
 import { removals } from './removals';
 import { readSurvey, type Survey, type Tidings } from './survey';
 
-type Needs = Pick<Context, 'clock' | 'calendar' | 'company' | 'database' | 'templates'>;
+type Needs = Pick<Context, 'clock' | 'calendar' | 'company' | 'templates'>;
+
+const tasksPerPage = 100;
+/** A finished task of many elevators is large, so a page also ends once it holds this many. */
+const elevatorsPerPage = 400;
 
 const comma = Buffer.from(',');
 
-function templatesLacking(parcels: readonly Parcel[], heldKeys: readonly string[]): Map<string, TemplateRef> {
+/** The revisions, by id, of as many of these tasks as make one page. */
+function firstPageOf(tasks: Survey['scope']): Map<string, string> {
+  const page = new Map<string, string>();
+  let elevators = 0;
+  for (const [id, revision, elevatorCount] of tasks) {
+    if (page.size === tasksPerPage || elevators >= elevatorsPerPage) break;
+    page.set(id, revision);
+    elevators += elevatorCount;
+  }
+  return page;
+}
+
+function templatesLacking(labels: readonly Label[], heldKeys: readonly string[]): Map<string, TemplateRef> {
   const refs = new Map<string, TemplateRef>();
-  for (const { templateId, templateVersions } of parcels)
+  for (const { templateId, templateVersions } of labels)
     for (const version of templateVersions)
       refs.set(templateKey([templateId, version]), [templateId, version]);
   for (const key of heldKeys) refs.delete(key);
@@ -24,7 +41,7 @@ function templatesLacking(parcels: readonly Parcel[], heldKeys: readonly string[
 /** A file may have changed since the survey. It is then held under its older revision, and merely sent once more. */
 async function nextPage(
   needs: Needs,
-  database: RequestQueries,
+  db: Db,
   { employee, epoch }: Caller,
   { profile, since, survey: { scope, held } }: { profile: string; since: string; survey: Survey },
 ): Promise<Buffer> {
@@ -32,11 +49,12 @@ async function nextPage(
   const heldRevisions = new Map(before?.tasks);
   const heldTemplates = before?.templates ?? [];
   const stale = scope.filter(([id, revision]) => heldRevisions.get(id) !== revision);
-  const parcels = await database.waitFor(readParcels(needs.database, employee, firstPageOf(stale)));
+  const parcels = await readParcels(db, employee, firstPageOf(stale), new Date(needs.clock.nowMs()));
 
-  const sentIds = new Set(parcels.map(({ id }) => id));
+  const labels = parcels.map(({ label }) => label);
+  const sentIds = new Set(labels.map(({ taskId }) => taskId));
   const goneIds = new Set(heldRevisions.keys());
-  const newTemplates = templatesLacking(parcels, heldTemplates);
+  const newTemplates = templatesLacking(labels, heldTemplates);
   const after: Held = { epoch, profile, tasks: [], templates: [...heldTemplates, ...newTemplates.keys()] };
   for (const [id, current] of scope) {
     goneIds.delete(id);
@@ -44,17 +62,19 @@ async function nextPage(
     if (revision !== undefined) after.tasks.push([id, revision]);
   }
 
-  const rest = await database.run(async (db): Promise<Omit<SyncReply, 'tasks'>> => ({
+  const rest: Omit<SyncReply, 'tasks'> = {
     cursor: await remember(db, employee.id, after, since),
     more: parcels.length < stale.length,
     reset: !before,
     epoch,
     removed: await removals(db, employee, [...goneIds]),
     templates: await needs.templates.find(db, [...newTemplates.values()]),
-    notifications: parcels.map(({ notification }) => notification).filter((each) => each !== null),
+    notifications: labels
+      .map(({ assigneeId, notification }) => (assigneeId === employee.id ? notification : null))
+      .filter((each) => each !== null),
     profile: before?.profile === profile ? undefined : { employee, company: needs.company },
-  }));
-  const files = parcels.flatMap(({ fileJson }) => [comma, fileJson]).slice(1);
+  };
+  const files = parcels.flatMap(({ file }) => [comma, file]).slice(1);
   return Buffer.concat([
     Buffer.from('{"tasks":['),
     ...files,
@@ -68,7 +88,7 @@ async function nextPage(
  */
 export async function pull(
   needs: Needs,
-  database: RequestQueries,
+  database: Queries,
   caller: Caller,
   since: string,
 ): Promise<string | Buffer> {
@@ -85,9 +105,9 @@ export async function pull(
       ...nothing,
     } satisfies SyncReply);
   }
-  const survey =
-    tidings === null || tidings === 'same tasks'
-      ? await database.run((db) => readSurvey(needs, db, employee, since))
-      : tidings;
-  return nextPage(needs, database, caller, { profile, since, survey });
+  return database.run(async (db) => {
+    const isSurvey = tidings !== null && tidings !== 'same tasks';
+    const survey = isSurvey ? tidings : await readSurvey(needs, db, employee, since);
+    return nextPage(needs, db, caller, { profile, since, survey });
+  });
 }

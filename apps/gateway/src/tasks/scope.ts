@@ -40,6 +40,12 @@ export async function mayRead(db: Db, person: Person, taskId: string): Promise<b
   return task !== undefined;
 }
 
+/** Changes whenever the file of the row of `tasks` at hand does. Only an open task's file holds its site's history. */
+export const fileRevision: RawBuilder<string> = sql`tasks.revision # coalesce(case when completed_at is null
+  then (select revision from history_revisions where client_id = tasks.client_id) end, 0)`;
+
+const select = sql`select id, ${fileRevision} as revision, cardinality(elevator_ids) as elevator_count from tasks`;
+
 export type Scope = RawBuilder<{ id: string; revision: string; elevatorCount: number }>;
 
 /** The tasks that belong on someone's phone now, with the revision of each one's file. */
@@ -50,12 +56,9 @@ export function phoneScope(
 ): Scope {
   const endOfDay = (daysAhead: number): Date => new Date(calendar.startOfDayMs(nowMs, daysAhead + 1));
   const open = (people: RawBuilder<string>, when: RawBuilder<boolean>) => sql`
-    select t.id, t.revision # coalesce((select revision from history_revisions where client_id = t.client_id), 0) as revision,
-      cardinality(elevator_ids) as elevator_count
-    from tasks t where assignee_id = ${people} and completed_at is null and not cancelled and ${when}`;
+    ${select} where assignee_id = ${people} and completed_at is null and not cancelled and ${when}`;
   const completed = (people: RawBuilder<string>, daysBack: number) => sql`
-    select id, revision, cardinality(elevator_ids)
-    from tasks where assignee_id = ${people} and completed_at >= ${new Date(nowMs - daysBack * dayMs)}`;
+    ${select} where assignee_id = ${people} and completed_at >= ${new Date(nowMs - daysBack * dayMs)}`;
 
   const self = sql<string>`(${person.id})`;
   const parts = [

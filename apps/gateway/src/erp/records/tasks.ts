@@ -4,7 +4,9 @@ import * as z from 'zod';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connection';
 import { insertRows, rowsOf, writeTogether, type Statement } from '../../db/statements';
+import { packAhead } from '../../sync/parcels';
 import { renewal } from '../../tasks/files';
+import { daysAheadOnPhone } from '../../tasks/scope';
 import { erpLimits } from '../limits';
 import { among } from './among';
 import { callsOut, recordCallOuts } from './call-outs';
@@ -87,6 +89,18 @@ async function write(db: Db, edits: readonly TaskEdit[], calendar: Calendar, now
   ]);
 }
 
+/** Leaves out the plans for later months, and the history that a first load brings. */
+function dueSoon(edits: readonly TaskEdit[], calendar: Calendar, now: Date): string[] {
+  const startOfDay = (days: number): string =>
+    new Date(calendar.startOfDayMs(now.getTime(), days)).toISOString();
+  const [from, until] = [startOfDay(0), startOfDay(daysAheadOnPhone + 1)];
+  return idsOf(
+    edits
+      .map(({ task }) => task)
+      .filter((task) => !task.cancelled && task.scheduledAt >= from && task.scheduledAt < until),
+  );
+}
+
 export const taskKind = (context: Context): Kind<Sent> => ({
   name: 'Task',
   schema,
@@ -107,5 +121,6 @@ export const taskKind = (context: Context): Kind<Sent> => ({
       await recordCallOuts(db, calls, now);
       const emergencies = calls.map(({ task }) => task.id);
       await context.alerts.announceEmergencies(db, emergencies, now);
+      await packAhead(db, dueSoon(accepted, context.calendar, now), now);
     }),
 });
