@@ -1,10 +1,9 @@
 import type { Language, Point } from '@emt/domain';
-import { directionOf, localeOf } from './locale';
+import { directionOf, localeOf, numbersIn } from './locale';
 
 type Instant = string | number;
 
 export interface Format {
-  /** Never grouped, so that what is shown can be typed back in. */
   number: (value: number) => string;
   date: (at: Instant) => string;
   time: (at: Instant) => string;
@@ -19,7 +18,7 @@ export interface Format {
 /** Times are shown in the company's time zone, so phone, report and alert agree. */
 export function createFormat(language: Language, timeZone: string): Format {
   const locale = localeOf(language);
-  const numbers = new Intl.NumberFormat(locale, { useGrouping: false, maximumFractionDigits: 6 });
+  const numbers = numbersIn(language);
   const twoDigits = new Intl.NumberFormat(locale, { minimumIntegerDigits: 2 });
   const day = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const hour = { hour: language === 'en' ? '2-digit' : 'numeric', minute: '2-digit' } as const;

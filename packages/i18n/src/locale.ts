@@ -10,6 +10,10 @@ const locales: Record<Language, string> = {
 
 export const localeOf = (language: Language): string => locales[language];
 
+/** Never grouped, so that what is shown can be typed back in: to a field, "1,500" is one and a half. */
+export const numbersIn = (language: Language): Intl.NumberFormat =>
+  new Intl.NumberFormat(localeOf(language), { useGrouping: false, maximumFractionDigits: 6 });
+
 export const directionOf = (language: Language): 'ltr' | 'rtl' => (language === 'ar' ? 'rtl' : 'ltr');
 
 /** Each language as its own speakers write it. */

@@ -4,7 +4,7 @@ import { createTranslator } from './translator';
 test.each([
   ['en', 1, '1 task here'],
   ['en', 0, '0 tasks here'],
-  ['en', 1000, '1,000 tasks here'],
+  ['en', 1000, '1000 tasks here'],
   ['ar', 0, 'لا مهام هنا'],
   ['ar', 1, 'مهمة واحدة هنا'],
   ['ar', 2, 'مهمتان هنا'],

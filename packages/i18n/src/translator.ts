@@ -1,7 +1,7 @@
 import type { Language } from '@emt/domain';
 import { createInstance } from 'i18next';
 import { catalogue } from './catalogue';
-import { localeOf } from './locale';
+import { numbersIn } from './locale';
 import type { Message, ValuesFor } from './message';
 
 export type MessageKey = keyof typeof catalogue;
@@ -32,7 +32,7 @@ export function createTranslator(language: Language): Translate {
     keySeparator: false,
     nsSeparator: false,
   });
-  const numbers = new Intl.NumberFormat(localeOf(language), { maximumFractionDigits: 6 });
+  const numbers = numbersIn(language);
 
   return (key: MessageKey, ...[values = {}]: Values[]) => {
     // One pass of our own: i18next would fill a later placeholder inside a value that happens to spell it.

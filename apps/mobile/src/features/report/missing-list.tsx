@@ -1,4 +1,4 @@
-import { labelIn, latestVisit, type TaskFile } from '@emt/domain';
+import { labelIn, type TaskFile } from '@emt/domain';
 import type { ReactNode } from 'react';
 import { Row, Rows, Section } from '../../design';
 import { useLanguage, type Wording } from '../../hooks';
@@ -17,8 +17,7 @@ const namedAtMost = 3;
 const namedOr = (gaps: Gap[], counted: Gap): Gap[] => (gaps.length > namedAtMost ? [counted] : gaps);
 
 function gapsOf(file: TaskFile, { t, language }: Wording): Gap[] {
-  const { items, elevators, missingPhases } = progressOf(file);
-  const visit = latestVisit(file);
+  const { items, elevators, missingSteps } = progressOf(file);
   const unfinished = elevators.filter(isUnfinished);
   const only = (missing: boolean, kind: Step['kind'], title: string): Gap[] =>
     missing ? [{ step: { kind }, title }] : [];
@@ -41,14 +40,14 @@ function gapsOf(file: TaskFile, { t, language }: Wording): Gap[] {
   }
 
   return [
-    ...only(!visit, 'check_in', t('step.check_in')),
+    ...only(missingSteps.includes('check_in'), 'check_in', t('step.check_in')),
     ...namedOr(scans, { step: { kind: 'scan' }, title: t('missing.scans', { count: scans.length }) }),
-    ...only(missingPhases.includes('before'), 'before', t('missing.before')),
+    ...only(missingSteps.includes('before'), 'before', t('missing.before')),
     ...(unfinished.length > namedAtMost
       ? only(true, 'checklist', t('missing.checklists', { count: unfinished.length }))
       : unfinished.flatMap(answers)),
-    ...only(missingPhases.includes('after'), 'after', t('missing.after')),
-    ...only(!visit?.departAt, 'check_out', t('step.check_out')),
+    ...only(missingSteps.includes('after'), 'after', t('missing.after')),
+    ...only(missingSteps.includes('check_out'), 'check_out', t('step.check_out')),
   ];
 }
 

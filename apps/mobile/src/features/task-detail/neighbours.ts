@@ -1,4 +1,4 @@
-import { agendaOf, isFrozen, type TaskFile } from '@emt/domain';
+import { activeHold, agendaOf, isFrozen, type TaskFile } from '@emt/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
@@ -7,7 +7,7 @@ import { useClient, useToday } from '../../hooks';
 interface Neighbours {
   previousId?: string;
   nextId?: string;
-  /** The first task that still has work in it. */
+  /** The first task in which work can go on. */
   firstOpenId?: string;
 }
 
@@ -28,7 +28,7 @@ export function useNeighbours(taskId: string): Neighbours {
     return {
       previousId: order[index - 1]?.id,
       nextId: order[index + 1]?.id,
-      firstOpenId: order.find((file) => !isFrozen(file))?.id,
+      firstOpenId: order.find((file) => !isFrozen(file) && !activeHold(file))?.id,
     };
   }, [tasks, calendar, startMs, taskId]);
 

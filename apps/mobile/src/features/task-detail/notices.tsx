@@ -6,8 +6,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps, ReactNode } from 'react';
 import { Banner } from '../../design';
 import { describeFailure, useLanguage, type Wording } from '../../hooks';
-import { isOnSite } from '../visit/progress';
-import { stepIcons, type Steps } from '../visit/steps';
+import { leadingStep, nextStep } from '../visit/progress';
+import type { Steps } from '../visit/steps';
 import { useEditable, useTask } from '../visit/task-scope';
 
 const lines = (...texts: (string | null)[]): string => texts.filter(Boolean).join('\n');
@@ -43,12 +43,8 @@ export function Notices({ steps }: { steps: Steps }): ReactNode {
   const editable = useEditable();
   const standing = standingOf(view, wording);
   const hold = activeHold(view.file);
-  const checkOut = {
-    label: t('step.check_out'),
-    icon: stepIcons.check_out,
-    busy: steps.next.busy,
-    onPress: () => steps.take({ kind: 'check_out' }),
-  };
+  // While the large button leads away from a task that is held up, the way back into it is offered here.
+  const resumes = editable && leadingStep(view.file)?.kind !== nextStep(view.file).kind;
   return (
     <>
       {standing ? <Banner {...standing} /> : !editable && <Banner tone="quiet" title={t('visit.readOnly')} />}
@@ -58,7 +54,7 @@ export function Notices({ steps }: { steps: Steps }): ReactNode {
           icon={CirclePause}
           title={t('hold.title')}
           detail={lines(t(`holdReason.${hold.reason}`), hold.note)}
-          action={editable && isOnSite(view.file) ? checkOut : undefined}
+          action={resumes ? steps.next : undefined}
         />
       )}
     </>

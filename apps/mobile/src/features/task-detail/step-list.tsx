@@ -8,7 +8,7 @@ import { SyncBadge } from '../tasks/task-badges';
 import { ActionRow } from '../visit/action-row';
 import { Trailing } from '../visit/pacing';
 import { flagText } from '../visit/presence';
-import { isOnSite, nextStep, nextWork, progressOf, type Step } from '../visit/progress';
+import { isOnSite, leadingStep, nextStep, nextWork, progressOf, type Step } from '../visit/progress';
 import { stepIcons, type Steps } from '../visit/steps';
 import { useEditable, useTaskValue } from '../visit/task-scope';
 
@@ -66,9 +66,10 @@ export function StepList({ steps }: { steps: Steps }): ReactNode {
   const { t } = wording;
   const confirm = useConfirm();
   const editable = useEditable();
-  const { stops, next, arrived, onSite, leavesEarly } = useTaskValue(({ file }) => ({
+  const { stops, next, lead, arrived, onSite, leavesEarly } = useTaskValue(({ file }) => ({
     stops: stopsOf(file, wording),
     next: nextStep(file).kind,
+    lead: leadingStep(file)?.kind,
     arrived: latestVisit(file) !== undefined,
     onSite: isOnSite(file),
     leavesEarly: nextWork(file) !== null && !activeHold(file),
@@ -88,7 +89,7 @@ export function StepList({ steps }: { steps: Steps }): ReactNode {
   }
 
   function stateOf({ kind, done }: Stop): StepState {
-    if (editable && kind === next) return 'next';
+    if (editable && kind === lead) return 'next';
     return done ? 'done' : 'todo';
   }
 

@@ -11,6 +11,7 @@ import { ElevatorSummary } from '../elevator/elevator-rows';
 import { EmergencyPanel } from '../emergency/emergency-panel';
 import { SyncStrips } from '../sync/sync-strips';
 import { useGradually } from '../visit/pacing';
+import { leadingStep } from '../visit/progress';
 import { useSteps } from '../visit/steps';
 import { useEditable, useTaskId, useTaskValue } from '../visit/task-scope';
 import { Extras } from './extras';
@@ -55,7 +56,8 @@ export function TaskDetail({ onSwitch, top }: TaskDetailProps): ReactNode {
     icon: ArrowRight,
     onPress: () => onSwitch(firstOpenId),
   };
-  const main = editable ? steps.next : onward;
+  const lead = useTaskValue(({ file }) => leadingStep(file));
+  const main = editable && lead ? steps.actionFor(lead) : onward;
 
   // Submitting, a return and "Cannot continue" each put a notice at the top, which must be seen.
   const scroll = useRef<ScrollView>(null);

@@ -1,5 +1,5 @@
 import { minutesLater, newTask, salma, submittedTask, tariq } from '../../../../../packages/domain/test/task';
-import { currentElevatorId, nextStep, nextWork, progressOf } from './progress';
+import { currentElevatorId, leadingStep, nextStep, nextWork, progressOf } from './progress';
 
 function startedTask(elevatorIds = ['A']) {
   const task = newTask({ elevatorIds });
@@ -48,6 +48,17 @@ test('leaving with a scan or a picture still to take calls for another check-in'
   const { task, technician } = startedTask();
   technician.checkOut();
   expect(nextStep(task.file)).toEqual({ kind: 'check_in' });
+});
+
+test('someone who cannot continue is led off the site, and back into the work by their next check-in', () => {
+  const { task, technician } = startedTask();
+  technician.send('hold', { reason: 'part_needed', note: '' });
+  expect(leadingStep(task.file)).toEqual({ kind: 'check_out' });
+  expect(nextStep(task.file)).toEqual({ kind: 'scan' });
+  technician.checkOut();
+  expect(leadingStep(task.file)).toBeNull();
+  technician.checkIn();
+  expect(leadingStep(task.file)).toEqual({ kind: 'scan' });
 });
 
 test('a returned task is corrected and submitted again without another trip', () => {

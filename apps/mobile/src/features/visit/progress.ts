@@ -35,7 +35,8 @@ interface Progress {
   elevators: ElevatorProgress[];
   /** The task's elevators, and the others on which it found or mended something. */
   mentioned: ElevatorProgress[];
-  missingPhases: WorkPhase[];
+  /** What the visit as a whole still lacks. */
+  missingSteps: (WorkPhase | 'check_in' | 'check_out')[];
 }
 
 function measure(file: TaskFile): Progress {
@@ -53,10 +54,11 @@ function measure(file: TaskFile): Progress {
       },
     ]),
   );
-  const missingPhases: WorkPhase[] = [];
+  const missingSteps: Progress['missingSteps'] = [];
   for (const missing of isFrozen(file) ? [] : missingForSubmit(file)) {
     const elevator = 'elevatorId' in missing ? byId.get(missing.elevatorId) : undefined;
-    if (missing.kind === 'media') missingPhases.push(missing.phase);
+    if (missing.kind === 'media') missingSteps.push(missing.phase);
+    else if (missing.kind === 'check_in' || missing.kind === 'check_out') missingSteps.push(missing.kind);
     else if (missing.kind === 'answer') elevator?.missingKeys.push(missing.itemKey);
     else if (elevator) elevator.verified = false;
   }
@@ -72,7 +74,7 @@ function measure(file: TaskFile): Progress {
     required: items.filter((item) => item.required).length,
     elevators: mentioned.filter((elevator) => elevator.inTask),
     mentioned,
-    missingPhases,
+    missingSteps,
   };
 }
 
@@ -114,7 +116,7 @@ export const isOnSite = (file: TaskFile): boolean => latestVisit(file)?.departAt
 
 /** The next scan, picture or checklist. A scanned elevator is finished before the walk to another. */
 export function nextWork(file: TaskFile, atElevatorId: string | null = null): Step | null {
-  const { elevators, missingPhases } = progressOf(file);
+  const { elevators, missingSteps } = progressOf(file);
   const begun = new Set(elevators.filter((each) => each.verified && isUnfinished(each)).map(({ id }) => id));
   const elevatorId = [...file.scans.map((scan) => scan.elevatorId), atElevatorId].findLast(
     (id) => id !== null && begun.has(id),
@@ -122,13 +124,13 @@ export function nextWork(file: TaskFile, atElevatorId: string | null = null): St
   const unscanned = elevators.filter((each) => !each.verified).length;
 
   if (unscanned > 0 && unscanned === elevators.length) return { kind: 'scan' };
-  if (missingPhases.includes('before')) return { kind: 'before' };
+  if (missingSteps.includes('before')) return { kind: 'before' };
   if (elevatorId) return { kind: 'checklist', elevatorId };
   if (unscanned > 0) return { kind: 'scan' };
-  return missingPhases.includes('after') ? { kind: 'after' } : null;
+  return missingSteps.includes('after') ? { kind: 'after' } : null;
 }
 
-/** What the large button does, for the assignee of a task that is not yet submitted. */
+/** How the visit goes on, for the assignee of a task that is not yet submitted. */
 export function nextStep(file: TaskFile): Step {
   if (awaitsAcknowledgement(file)) return { kind: 'acknowledge' };
   const work = nextWork(file);
@@ -138,4 +140,10 @@ export function nextStep(file: TaskFile): Step {
   if (!latestVisit(file) || (!onSite && needsTrip)) return { kind: 'check_in' };
   if (file.status === 'assigned') return { kind: 'start' };
   return work ?? { kind: onSite ? 'check_out' : 'report' };
+}
+
+/** What a task's own screen leads to. Someone who cannot continue checks out, and then has nothing more to do here. */
+export function leadingStep(file: TaskFile): Step | null {
+  if (!activeHold(file) || awaitsAcknowledgement(file)) return nextStep(file);
+  return isOnSite(file) ? { kind: 'check_out' } : null;
 }

@@ -45,6 +45,8 @@ function useOpenStep(): Open {
 export interface Steps {
   /** Does a step that takes one tap, or opens the screen of one that takes more. */
   take: (step: Step) => unknown;
+  /** A step as a button. */
+  actionFor: (step: Step) => Action;
   /** The next step, for the large button. */
   next: Action;
 }
@@ -89,13 +91,12 @@ export function useSteps(): Steps {
     }
   }
 
-  return {
-    take,
-    next: {
-      label: t(locating.busy ? 'step.locating' : `step.${next.kind}`),
-      icon: stepIcons[next.kind],
-      busy: saving.busy || locating.busy,
-      onPress: () => take(next),
-    },
-  };
+  const actionFor = (step: Step): Action => ({
+    label: t(locating.busy ? 'step.locating' : `step.${step.kind}`),
+    icon: stepIcons[step.kind],
+    busy: saving.busy || locating.busy,
+    onPress: () => take(step),
+  });
+
+  return { take, actionFor, next: actionFor(next) };
 }
