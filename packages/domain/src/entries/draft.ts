@@ -1,4 +1,5 @@
-import type { Collection, Rows, TaskFile } from '../model/task-file';
+import type { TaskFile } from '../model/task-file';
+import type { Collection, Rows } from '../model/task-file-schema';
 
 export type Change = {
   [C in Collection]: { collection: C; op: 'insert' | 'update' | 'delete'; row: Rows[C] };

@@ -1,4 +1,4 @@
-import { collections } from '../model/task-file';
+import { collections } from '../model/task-file-schema';
 import { subjectOf } from '../report/subject';
 import { thawAnswers } from './answer';
 import type { Draft } from './draft';

@@ -1,4 +1,5 @@
-import { isFrozen, type Collection, type TaskFile, type TaskFileData } from '../model/task-file';
+import { isFrozen, type TaskFile, type TaskFileData } from '../model/task-file';
+import type { Collection } from '../model/task-file-schema';
 import type { Actor } from '../rules/permissions';
 import type { Entity, Upsert } from '../wire/entry';
 import { refuse, type Refusal } from '../wire/errors';

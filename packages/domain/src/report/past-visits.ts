@@ -1,4 +1,4 @@
-import type { PastVisit } from '../model/task-file';
+import type { PastVisit } from '../model/task-file-schema';
 import type { Report } from './report';
 
 /** What a report tells the next mechanic about each elevator that was visited, and not merely mentioned. */

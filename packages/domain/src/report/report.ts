@@ -1,6 +1,6 @@
 import type { AnswerValue, Finding, MediaItem, Part, Signature } from '../model/evidence';
 import type { ChecklistItem } from '../model/records';
-import type { ReportSubject } from '../model/task-file';
+import type { ReportSubject } from '../model/task-file-schema';
 import { severities } from '../model/vocabulary';
 import type { Point } from '../rules/geofence';
 

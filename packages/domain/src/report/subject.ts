@@ -1,5 +1,6 @@
 import type { Elevator } from '../model/records';
-import { nameOf, taskElevators, type ReportSubject, type TaskFileData } from '../model/task-file';
+import { nameOf, taskElevators, type TaskFileData } from '../model/task-file';
+import type { ReportSubject } from '../model/task-file-schema';
 import { openFindings } from '../rules/elevator-state';
 import { emergencyTimes } from '../rules/emergency';
 

@@ -1,6 +1,7 @@
 import type { Finding } from '../model/evidence';
 import type { ChecklistItem } from '../model/records';
-import type { PastVisit, TaskFileData } from '../model/task-file';
+import type { TaskFileData } from '../model/task-file';
+import type { PastVisit } from '../model/task-file-schema';
 import { languages } from '../model/vocabulary';
 
 /** Two checklists may use one key for different checks, so the label must agree as well. */

@@ -1,4 +1,5 @@
-import { isFrozen, onTime, type EmergencyTimes, type TaskFileData } from '../model/task-file';
+import { isFrozen, onTime, type TaskFileData } from '../model/task-file';
+import type { EmergencyTimes } from '../model/task-file-schema';
 import type { MilestoneKind } from '../model/vocabulary';
 
 /** When the ERP names no time, the trouble counts as reported when it was pushed as an emergency. */

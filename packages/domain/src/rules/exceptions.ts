@@ -1,5 +1,6 @@
 import { limits } from '../model/limits';
-import { collections, onTime, type TaskFileData } from '../model/task-file';
+import { onTime, type TaskFileData } from '../model/task-file';
+import { collections } from '../model/task-file-schema';
 import type { PositionFlag } from '../model/vocabulary';
 import { subjectOf } from '../report/subject';
 import { filesNotReceived } from './media';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { checklistTemplateSchema, taskSchema } from '../model/records';
-import { taskFileSchema } from '../model/task-file';
+import { taskFileSchema } from '../model/task-file-schema';
 
 // Completed tasks that have left the phone are read online.
 

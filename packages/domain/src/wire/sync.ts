@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { checklistTemplateSchema, employeeSchema, timestamp } from '../model/records';
-import { taskFileSchema } from '../model/task-file';
+import { taskFileSchema } from '../model/task-file-schema';
 import { companySchema } from './accounts';
 import { refusalSchema } from './errors';
 
