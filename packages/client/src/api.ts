@@ -75,7 +75,7 @@ export interface SyncStatus {
   failure: FailureReason | null;
   unsentEntries: number;
   unsentFiles: number;
-  /** False until this employee's first pull is whole, so that a list can tell loading from empty. */
+  /** False until this employee's tasks have all been pulled and read, so that a list can tell loading from empty. */
   loaded: boolean;
 }
 
@@ -171,6 +171,8 @@ export interface Client {
   start: () => Promise<void>;
   stop: () => Promise<void>;
 
+  /** True from early in `start`, once the open tasks can be shown. Submitted and completed ones follow. */
+  opened: Live<boolean>;
   session: Live<Session>;
   preferences: Live<Preferences>;
   /** In no order. A view keeps its identity until its own task changes. */

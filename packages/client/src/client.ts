@@ -71,6 +71,7 @@ export function createClient(ports: Ports): Client {
     start: accounts.start,
     stop: accounts.stop,
 
+    opened: live(() => accounts.device() !== undefined),
     session: live(accounts.session),
     preferences: live(() => {
       const { language, videosOnWifiOnly } = preferencesOf(accounts.device());

@@ -44,7 +44,9 @@ export async function openWorkspace(
   const reporting = { ...account, send };
   const sync = createSync(ports, storage, reporting, {
     changed,
-    progressed: () => uploader.due(),
+    progressed() {
+      if (store.count('uploads') > 0) uploader.due();
+    },
     cameOnline: () => void uploader.wake(),
   });
   const uploader: Uploader = createUploader(ports, {
@@ -93,7 +95,7 @@ export async function openWorkspace(
         sync.failure()?.reason ?? null,
         unsentEntries(store),
         store.count('uploads'),
-        progressOf(store).syncedAtMs !== null,
+        store.isWhole() && progressOf(store).syncedAtMs !== null,
       ),
 
     async wake() {

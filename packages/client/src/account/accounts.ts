@@ -132,29 +132,33 @@ export function createAccounts(ports: Ports, host: Host & { seated: (seat: Seat)
     return openSeat(on, tenant, { session, token, touchedAtMs: on.store.get('touchedAtMs', current) ?? 0 });
   }
 
+  async function shut(on: Device | undefined): Promise<void> {
+    const left = seat;
+    device = seat = undefined;
+    host.changed();
+    await left?.workspace.close();
+    await on?.store.close();
+  }
+
   return {
     start: () =>
       inTurn(async () => {
         if (device) return;
         const opened = await openDevice(ports, host.changed);
-        const resumed = await resume(opened).catch(async (fault: unknown) => {
-          await opened.store.close();
+        try {
+          seat = await resume(opened);
+          device = opened;
+          host.changed();
+          await seat?.workspace.storage.store.readRest();
+        } catch (fault) {
+          await shut(opened);
           throw fault;
-        });
-        device = opened;
-        if (resumed) take(resumed);
-        else host.changed();
+        }
+        if (seat) host.seated(seat);
         await wipeOthers(opened);
       }),
 
-    stop: () =>
-      inTurn(async () => {
-        const [on, left] = [device, seat];
-        device = seat = undefined;
-        host.changed();
-        await left?.workspace.close();
-        await on?.store.close();
-      }),
+    stop: () => inTurn(() => shut(device)),
 
     signIn: (employeeCode, password) =>
       inTurn(async () => {

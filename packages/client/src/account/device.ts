@@ -50,11 +50,24 @@ export const setPreferences = (
 /** Each employee's token has a name of its own, so that no crash can pair it with another's store. */
 export const tokenName = ({ storeName }: Tenant): string => `token.${storeName}`;
 
-export async function openDevice(ports: Ports, changed: () => void): Promise<Device> {
-  let installId = await ports.secrets.get('installId');
-  if (installId === null) {
-    installId = ports.newId();
-    await ports.secrets.set('installId', installId);
+async function installIdOf({ secrets, newId }: Ports): Promise<string> {
+  const known = await secrets.get('installId');
+  if (known !== null) return known;
+  const installId = newId();
+  await secrets.set('installId', installId);
+  return installId;
+}
+
+export async function openDevice(ports: Ports, onChange: () => void): Promise<Device> {
+  // SQLite is slow to start, so it does not wait for the secure store.
+  const opening = ports.openDatabase('device').then((db) => openStore<Tables>(db, { onChange }));
+  const reading = installIdOf(ports);
+  await Promise.allSettled([opening, reading]);
+  const store = await opening;
+  try {
+    return { installId: await reading, store };
+  } catch (fault) {
+    await store.close();
+    throw fault;
   }
-  return { installId, store: await openStore(await ports.openDatabase('device'), changed) };
 }

@@ -3,12 +3,12 @@ import type { FailureReason, Result, Upload } from '../api';
 import { readJson, route, transferTimeoutMs, type Send } from '../gateway/request';
 import { memoize } from '../live';
 import type { Ports } from '../ports';
-import { done, fail, mapResult, orNotSaved } from '../result';
+import { attempt, done, fail, mapResult, orNotSaved } from '../result';
 import { keepFile } from '../store/copies';
 import type { Storage } from '../store/storage';
 import { isUnsent, pathOf, progressOf, type LocalFile, type QueuedFile } from '../store/tables';
 import { createRetries } from '../sync/backoff';
-import { createLoop, type Loop } from '../sync/machine';
+import { createLoop, type Loop } from '../sync/loop';
 import { createPortion } from '../sync/portion';
 import type { Views } from '../tasks/views';
 
@@ -139,7 +139,7 @@ export function createUploader(ports: Ports, around: Surroundings): Uploader {
   }
 
   async function round(signal: AbortSignal): Promise<Result> {
-    let result = done;
+    let result = await attempt(ports, () => store.readRest());
     for (let file = next(); file && result.ok; file = next()) {
       const chosen = file;
       if (around.isExpired()) result = fail('session_expired');

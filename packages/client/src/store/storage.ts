@@ -1,3 +1,4 @@
+import { isFrozen } from '@emt/domain';
 import type { Ports } from '../ports';
 import { expireCopies, forgetCopies } from './copies';
 import { createSerial } from './serial';
@@ -30,9 +31,11 @@ export interface Storage {
 const isOutOfSpace = (fault: unknown): boolean =>
   /disk is full|disk I\/O|\bspace\b|quota/i.test(String(fault));
 
-export async function openStorage(ports: Ports, name: string, onCommit?: () => void): Promise<Storage> {
+export async function openStorage(ports: Ports, name: string, onChange?: () => void): Promise<Storage> {
   const { files, clock } = ports;
-  const store = await openStore<Tables>(await ports.openDatabase(name), onCommit);
+  // Submitted and completed tasks hold nearly all of the bytes, and none of the work to be done.
+  const canWait = { tasks: isFrozen };
+  const store = await openStore<Tables>(await ports.openDatabase(name), { onChange, canWait });
   const folder = `media/${name}`;
   const arriving = new Set<string>();
 

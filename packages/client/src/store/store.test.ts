@@ -14,7 +14,8 @@ function setUp() {
   async function open() {
     disk.dropConnections();
     const db = await disk.openDatabase('test');
-    return { db, store: await openStore<{ notes: { text: string }; counts: number }>(db) };
+    const canWait = { notes: ({ text }: { text: string }) => text === 'old' };
+    return { db, store: await openStore<{ notes: { text: string }; counts: number }>(db, { canWait }) };
   }
   return { disk, open };
 }
@@ -34,6 +35,20 @@ test('rows come back after a restart in the order in which they were first put',
   const expected = [-1, ...counts.slice(3), -2];
   expect(store.all('counts')).toEqual(expected);
   expect((await open()).store.all('counts')).toEqual(expected);
+});
+
+test('rows that can wait are read after the store opens, and before any commit is planned', async () => {
+  const { open } = setUp();
+  const before = (await open()).store;
+  await before.commit((writes) => {
+    for (let id = 0; id < 100; id++) writes.put('notes', String(id), { text: 'old' });
+  });
+  await before.commit((writes) => writes.put('notes', '7', { text: 'reopened' }));
+
+  const { store } = await open();
+  expect([store.all('notes'), store.isWhole()]).toEqual([[{ text: 'reopened' }], false]);
+  expect(await store.commit(() => store.all('notes'))).toHaveLength(100);
+  expect(store.isWhole()).toBe(true);
 });
 
 test('a commit that fails halfway leaves nothing in memory or on disk, and the next one works', async () => {

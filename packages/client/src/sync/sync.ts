@@ -6,7 +6,7 @@ import { attempt, done, fail, orNotSaved } from '../result';
 import { enterEpoch } from '../store/copies';
 import type { Storage } from '../store/storage';
 import { progressOf } from '../store/tables';
-import { createLoop, type Loop } from './machine';
+import { createLoop, type Loop } from './loop';
 import { fetchPage, storePage } from './pull';
 import { createPusher } from './push';
 
@@ -52,6 +52,7 @@ export function createSync(ports: Ports, storage: Storage, account: Account, lis
 
   /** Nothing is pulled while an entry's fate is unknown, since it would be replayed over a copy that holds it. */
   async function exchange(signal: AbortSignal): Promise<Result> {
+    await store.readRest();
     const pushed = await pusher.push(signal);
     listeners.progressed();
     if (!pushed.ok) return pushed;
