@@ -6,7 +6,6 @@ const untranspiled = [
   'standard-navigation',
   '@formatjs',
   '@shopify',
-  'lucide-react-native',
   'supercluster',
   'kdbush',
   'tinybase',
@@ -22,4 +21,9 @@ const project = (platform) => ({
   clearMocks: true,
 });
 
-module.exports = { projects: [project('android'), project('ios')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('android'), project('ios')],
+  testTimeout: 120_000,
+  // The default leaves a core idle, which on a small machine is half of them.
+  maxWorkers: '100%',
+};

@@ -10,4 +10,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// On two cores the default is one.
+config.maxWorkers = Math.max(config.maxWorkers, 2);
+
 module.exports = config;

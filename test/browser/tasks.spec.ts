@@ -123,10 +123,21 @@ test("the map clusters today's sites, leads to their tasks, and lists them when 
   await expect(named(phone, 'Near Clinic')).toContainText('24.72360, 46.67530');
 });
 
-test('in a wide window a task opens beside the list', async ({ team, openPhone }) => {
+test('in a wide window a task opens beside the list, and the rail stays in reach from its steps', async ({
+  team,
+  openPhone,
+}) => {
   await team.addTask();
   const desk = await openPhone({ as: team.technician, size: sizes.wide });
   await named(desk, team.client.name).click();
   await expect(desk.page.getByRole('heading', { name: team.client.name })).toBeVisible();
   await expect(named(desk, 'Assigned')).toHaveAttribute('aria-current', 'true');
+
+  await named(desk, desk.t('hold.title')).click();
+  await desk.field('visit.note').fill('The gate is');
+  await expect(desk.tab('tab.Tasks')).toHaveAttribute('aria-selected', 'true');
+  await desk.tab('tab.Settings').click();
+  await desk.button('common.discard').click();
+  await expect(desk.pendingCount).toBeVisible();
+  await expect(desk.tab('tab.Settings')).toHaveAttribute('aria-selected', 'true');
 });

@@ -77,6 +77,7 @@ export function describeApp(settings: Settings): ExpoConfig {
         'expo-splash-screen',
         { image: './assets/splash.png', imageWidth: 160, backgroundColor: brand.indicator },
       ],
+      ['expo-font', { fonts: ['./assets/glyphs/lucide.ttf'] }],
       // The app sets its own direction from its own language, whatever the phone's is.
       ['expo-localization', { supportedLocales: [...languages], supportsRTL: false }],
       ['expo-sqlite', { useSQLCipher: true, enableFTS: false }],

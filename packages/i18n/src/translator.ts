@@ -1,5 +1,4 @@
 import type { Language } from '@emt/domain';
-import { createInstance } from 'i18next';
 import { catalogue } from './catalogue';
 import { numbersIn } from './locale';
 import type { Message, ValuesFor } from './message';
@@ -12,35 +11,21 @@ export type Translate = <Key extends MessageKey>(
 
 type Values = Partial<Record<string, string | number>> & { count?: number };
 
-function resourcesIn(language: Language): Record<string, string> {
-  return Object.fromEntries(
-    Object.entries<Message>(catalogue).flatMap(([key, { [language]: text }]) =>
-      typeof text === 'string'
-        ? [[key, text]]
-        : Object.entries(text).map(([form, each]) => [`${key}_${form}`, each]),
-    ),
-  );
-}
+type Forms = Partial<Record<Intl.LDMLPluralRule, string>> & { other: string };
 
 /** Numbers among the values are written in the language's own digits. Text is inserted as it is, never read. */
 export function createTranslator(language: Language): Translate {
-  const i18next = createInstance();
-  void i18next.init({
-    lng: language,
-    resources: { [language]: { translation: resourcesIn(language) } },
-    initAsync: false,
-    keySeparator: false,
-    nsSeparator: false,
-  });
   const numbers = numbersIn(language);
+  let plurals: Intl.PluralRules | undefined;
+  const formFor = (forms: Forms, count = 0): string =>
+    forms[(plurals ??= new Intl.PluralRules(language)).select(count)] ?? forms.other;
 
   return (key: MessageKey, ...[values = {}]: Values[]) => {
-    // One pass of our own: i18next would fill a later placeholder inside a value that happens to spell it.
-    return i18next
-      .t(key, { count: values.count, skipInterpolation: true })
-      .replace(/\{\{(\w+)\}\}/g, (_, name: string) => {
-        const value = values[name] ?? '';
-        return typeof value === 'number' ? numbers.format(value) : value;
-      });
+    const { [language]: text }: Message = catalogue[key];
+    const form = typeof text === 'string' ? text : formFor(text, values.count);
+    return form.replace(/\{\{(\w+)\}\}/g, (_, name: string) => {
+      const value = values[name] ?? '';
+      return typeof value === 'number' ? numbers.format(value) : value;
+    });
   };
 }

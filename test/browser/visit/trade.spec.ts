@@ -118,6 +118,7 @@ test('"Cannot continue" reaches the ERP and the supervisor, and the next check-i
   openVisit,
   openPhone,
 }) => {
+  await team.addTask({ scheduledAt: new Date(Date.now() + 60_000).toISOString() });
   const { phone, erpHas } = await openVisit();
   await phone.goOffline();
   await phone.row('hold.title').click();
@@ -128,6 +129,7 @@ test('"Cannot continue" reaches the ERP and the supervisor, and the next check-i
   await phone.field('visit.note').fill('The guard is back at four');
   await phone.tap('common.save');
   await phone.sees('The site is locked The guard is back at four');
+  await expect(phone.page.getByRole('button').last()).toHaveAccessibleName('Next task');
 
   await phone.goOnline();
   await erpHas({

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { filled } from './paint';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { size, space, type Tone } from './tokens';
@@ -20,7 +21,7 @@ interface BadgeProps extends Partial<BadgeLook> {
 export const Badge = memo(function Badge({ label, icon, tone = 'quiet', bare }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={[styles.badge, !bare && [styles.washed, { backgroundColor: colors.wash[tone] }]]}>
+    <View style={[styles.badge, !bare && [styles.washed, filled(colors.wash[tone])]]}>
       {icon && <Icon icon={icon} color={tone} size={16} />}
       <Text variant="caption" strong={!bare} color={tone}>
         {label}

@@ -1,24 +1,20 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type Action } from './button';
 import { Icon, type Glyph } from './icon';
 import { Inline, Stack } from './layout';
+import { edged, filled } from './paint';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { size, space, type Tone } from './tokens';
 import { Touchable } from './touchable';
 
 const icons: Record<Tone, Glyph> = {
-  quiet: Info,
-  brand: Info,
-  good: CircleCheck,
-  caution: TriangleAlert,
-  danger: OctagonAlert,
+  quiet: 'info',
+  brand: 'info',
+  good: 'circle-check',
+  caution: 'triangle-alert',
+  danger: 'octagon-alert',
 };
 
 interface NoticeProps {
@@ -47,7 +43,7 @@ export function Banner({
     <Stack
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors.wash[tone], borderColor: colors[tone] }]}
+      style={[styles.banner, filled(colors.wash[tone]), edged(colors[tone])]}
     >
       <Inline gap="md">
         <Icon icon={icon} color={tone} />
@@ -70,7 +66,7 @@ export function Strip({
   onPress,
 }: NoticeProps & { onPress?: () => void }): ReactNode {
   const { colors } = useTheme();
-  const style = [styles.strip, { backgroundColor: colors.wash[tone], borderColor: colors.edge }];
+  const style = [styles.strip, filled(colors.wash[tone]), edged(colors.edge)];
   const content = (
     <>
       <Icon icon={icon} color={tone} size={18} />
@@ -82,7 +78,7 @@ export function Strip({
   return onPress ? (
     <Touchable onPress={onPress} style={[style, styles.target]}>
       {content}
-      <Icon icon={ChevronRight} color={tone} size={18} />
+      <Icon icon="chevron-right" color={tone} size={18} />
     </Touchable>
   ) : (
     <View role="status" aria-live="polite" style={style}>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Stack } from './layout';
+import { edged, filled } from './paint';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { size, space, type Ink } from './tokens';
@@ -39,12 +40,8 @@ export function Button({
   const liveInk = kind === 'main' ? 'onFill' : tone;
   const ink = disabled ? 'quiet' : liveInk;
   const surface = {
-    main: { minHeight: size.mainButton, backgroundColor: disabled ? colors.wash.quiet : colors[tone] },
-    outline: {
-      backgroundColor: colors.plate,
-      borderWidth: size.hairline,
-      borderColor: disabled ? colors.edge : colors[tone],
-    },
+    main: [styles.main, filled(disabled ? colors.wash.quiet : colors[tone])],
+    outline: [styles.outline, filled(colors.plate), edged(disabled ? colors.edge : colors[tone])],
     plain: null,
   }[kind];
 
@@ -133,6 +130,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: size.corner,
   },
+  main: { minHeight: size.mainButton },
+  outline: { borderWidth: size.hairline },
   iconButton: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
   unlit: { opacity: 0.35 },
 });

@@ -1,8 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../hooks/language';
 import { Icon, type Glyph } from './icon';
+import { edged, filled } from './paint';
 import { useTheme } from './theme';
 import { space } from './tokens';
 
@@ -21,7 +21,7 @@ export function CallButton({ state, icon, shaft }: CallButtonProps): ReactNode {
   const { t } = useLanguage();
   const { colors } = useTheme();
   const ink = state === 'todo' ? 'quiet' : 'brand';
-  const line = { backgroundColor: colors.edge };
+  const line = filled(colors.edge);
   return (
     <View
       role="img"
@@ -29,15 +29,12 @@ export function CallButton({ state, icon, shaft }: CallButtonProps): ReactNode {
       style={[styles.column, shaft && styles.throughRow]}
     >
       <View style={[styles.line, shaft?.above && line]} />
-      <View style={[styles.halo, state === 'next' && { backgroundColor: `${colors.brand}40` }]}>
+      <View style={[styles.halo, state === 'next' && filled(`${colors.brand}40`)]}>
         <View
-          style={[
-            styles.ring,
-            { borderColor: colors[ink], backgroundColor: state === 'done' ? colors.brand : colors.plate },
-          ]}
+          style={[styles.ring, edged(colors[ink]), filled(state === 'done' ? colors.brand : colors.plate)]}
         >
           {state === 'done' ? (
-            <Icon icon={Check} color="onFill" size={20} />
+            <Icon icon="check" color="onFill" size={20} />
           ) : (
             icon && <Icon icon={icon} color={ink} size={18} />
           )}

@@ -1,8 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Stack } from './layout';
+import { edged, filled } from './paint';
 import { Text } from './text';
 import { FieldError } from './text-field';
 import { useTheme } from './theme';
@@ -32,6 +32,40 @@ interface ChoiceProps<Value> extends OneOf<Value> {
   disabled?: boolean;
 }
 
+type KeyProps<Value> = Option<Value> &
+  Pick<ChoiceProps<Value>, 'stacked' | 'disabled' | 'onChange'> & { chosen: boolean };
+
+/** Lighting up changes only colours. Nothing moves under the finger, and nothing has to be laid out again. */
+function Key<Value>({
+  value,
+  label,
+  icon,
+  tone = 'brand',
+  chosen,
+  stacked,
+  disabled,
+  onChange,
+}: KeyProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  const lit = [filled(colors[tone]), edged(colors[tone])];
+  const unlit = [filled(colors.plate), edged(disabled ? colors.edge : colors.quiet)];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={() => onChange(value)}
+      style={[styles.option, !stacked && styles.shared, chosen ? lit : unlit]}
+    >
+      {icon && <Icon icon={icon} color={chosen ? 'onFill' : 'quiet'} size={18} />}
+      <Text strong color={chosen ? 'onFill' : 'ink'}>
+        {label}
+      </Text>
+      <Icon icon="check" color="onFill" size={18} style={[styles.tick, !chosen && styles.unseen]} />
+    </Touchable>
+  );
+}
+
 /** One of a few, in one tap. */
 export function Choice<Value extends string | boolean>({
   label,
@@ -43,35 +77,20 @@ export function Choice<Value extends string | boolean>({
   error,
   disabled,
 }: ChoiceProps<Value>): ReactNode {
-  const { colors } = useTheme();
   return (
     <Stack gap="xs">
       {!labelHidden && <Text strong>{label}</Text>}
       <View role="radiogroup" aria-label={label} style={[styles.options, !stacked && styles.wrapped]}>
-        {options.map(({ tone = 'brand', ...option }) => {
-          const chosen = option.value === value;
-          const icon = chosen ? Check : option.icon;
-          const unlit = { backgroundColor: colors.plate, borderColor: disabled ? colors.edge : colors.quiet };
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="radio"
-              aria-checked={chosen}
-              disabled={disabled}
-              onPress={() => onChange(option.value)}
-              style={[
-                styles.option,
-                !stacked && styles.shared,
-                chosen ? { backgroundColor: colors[tone], borderColor: colors[tone] } : unlit,
-              ]}
-            >
-              {icon && <Icon icon={icon} color={chosen ? 'onFill' : 'quiet'} size={18} />}
-              <Text strong={chosen} color={chosen ? 'onFill' : 'ink'}>
-                {option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {options.map((option) => (
+          <Key
+            key={String(option.value)}
+            {...option}
+            chosen={option.value === value}
+            stacked={stacked}
+            disabled={disabled}
+            onChange={onChange}
+          />
+        ))}
       </View>
       {error ? <FieldError message={error} /> : null}
     </Stack>
@@ -82,10 +101,7 @@ export function Choice<Value extends string | boolean>({
 export function Segments<Value extends string>({ options, value, onChange }: OneOf<Value>): ReactNode {
   const { colors } = useTheme();
   return (
-    <View
-      role="tablist"
-      style={[styles.segments, { backgroundColor: colors.plate, borderColor: colors.edge }]}
-    >
+    <View role="tablist" style={[styles.segments, filled(colors.plate), edged(colors.edge)]}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -94,7 +110,7 @@ export function Segments<Value extends string>({ options, value, onChange }: One
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, { borderColor: chosen ? colors.brand : colors.plate }]}
+            style={[styles.segment, edged(chosen ? colors.brand : colors.plate)]}
           >
             <Text strong centered color={chosen ? 'brand' : 'quiet'}>
               {option.label}
@@ -114,12 +130,22 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
+    paddingStart: space.md,
+    paddingEnd: space.xl,
     paddingVertical: space.xs,
     borderWidth: size.hairline,
     borderRadius: size.corner,
   },
-  shared: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', justifyContent: 'center' },
+  shared: {
+    flexGrow: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingStart: space.lg,
+    paddingEnd: space.lg,
+  },
+  tick: { position: 'absolute', end: 6 },
+  unseen: { ...Platform.select({ web: { visibility: 'hidden' }, default: { opacity: 0 } }) },
   segments: { flexDirection: 'row', borderBottomWidth: size.hairline },
   segment: {
     flexGrow: 1,

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../hooks/language';
 import { Button } from './button';
 import { Directed, Stack } from './layout';
+import { edged } from './paint';
 import { Plate } from './plate';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -44,7 +45,7 @@ export function Dialog({ title, onClose, footer, children }: DialogProps): React
               </Text>
               {children}
             </ScrollView>
-            {footer ? <Stack style={[styles.footer, { borderColor: colors.edge }]}>{footer}</Stack> : null}
+            {footer ? <Stack style={[styles.footer, edged(colors.edge)]}>{footer}</Stack> : null}
           </Plate>
         </KeyboardAvoidingView>
       </Directed>

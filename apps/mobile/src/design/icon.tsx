@@ -1,46 +1,50 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import LogIn from 'lucide-react-native/icons/log-in';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Send from 'lucide-react-native/icons/send';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import codePoints from '../../assets/glyphs/code-points.json';
+import { inked, styleFor } from './paint';
 import { useTheme } from './theme';
 import type { Ink } from './tokens';
 
-/** Import each from its own file, as above: the package's barrel doubles the build time. */
-export type Glyph = LucideIcon;
+/** The name of one of Lucide's icons. `npm run glyphs -- <name>` adds another. */
+export type Glyph = keyof typeof codePoints;
 
 /** These point along the line of reading, so they turn round in Arabic. */
 const directional = new Set<Glyph>([
-  ArrowLeft,
-  ArrowRight,
-  ChevronLeft,
-  ChevronRight,
-  LogIn,
-  LogOut,
-  Send,
-  Undo2,
+  'arrow-left',
+  'arrow-right',
+  'chevron-left',
+  'chevron-right',
+  'log-in',
+  'log-out',
+  'send',
+  'undo-2',
 ]);
+
+const square = styleFor((side: number) => ({ width: side, height: side, fontSize: side, lineHeight: side }));
 
 interface IconProps {
   icon: Glyph;
   color?: Ink;
   size?: number;
+  style?: StyleProp<TextStyle>;
 }
 
-/** Hidden from screen readers: a word always goes with it. */
-export const Icon = memo(function Icon({ icon: Shape, color = 'ink', size = 22 }: IconProps): ReactNode {
+/** One character of a font, where a drawing would be a view for each stroke. A word goes with it for screen readers. */
+export const Icon = memo(function Icon({ icon, color = 'ink', size = 22, style }: IconProps): ReactNode {
   const { colors, direction } = useTheme();
+  const mirrored = direction === 'rtl' && directional.has(icon);
   return (
-    <View aria-hidden style={direction === 'rtl' && directional.has(Shape) && styles.mirrored}>
-      <Shape color={colors[color]} size={size} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, square(size), inked(colors[color]), mirrored && styles.mirrored, style]}
+    >
+      {String.fromCodePoint(codePoints[icon])}
+    </Text>
   );
 });
 
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
+const styles = StyleSheet.create({
+  glyph: { flexShrink: 0, fontFamily: 'lucide', includeFontPadding: false, userSelect: 'none' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

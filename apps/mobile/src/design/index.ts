@@ -9,6 +9,7 @@ export { Icon, type Glyph } from './icon';
 export { Indicator, ProgressBar } from './indicator';
 export { Directed, Inline, Stack } from './layout';
 export { List, type ListSection } from './list';
+export { edged, filled } from './paint';
 export { Plate, Rows, Section } from './plate';
 export { Fact, Row } from './row';
 export { BlankScreen, Screen } from './screen';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { edged, filled } from './paint';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { size, space, type Tone } from './tokens';
@@ -21,7 +22,8 @@ export function Indicator({ value, large, label }: IndicatorProps): ReactNode {
       style={[
         styles.window,
         large && styles.large,
-        { backgroundColor: colors.window, borderColor: dark ? colors.edge : colors.window },
+        filled(colors.window),
+        edged(dark ? colors.edge : colors.window),
       ]}
     >
       <Text variant={large ? 'title' : 'caption'} strong centered color="indicator" style={styles.digits}>
@@ -49,7 +51,7 @@ export function ProgressBar({ value, label, tone = 'brand' }: ProgressBarProps):
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={{ backgroundColor: colors.edge }}
+      style={filled(colors.edge)}
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
     </View>

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactN
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLanguage } from '../hooks/language';
 import { Stack } from './layout';
+import { edged, filled } from './paint';
 import { Section } from './plate';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -102,7 +103,8 @@ export function List<Item>({
           <View
             style={[
               styles.cell,
-              { backgroundColor: colors.plate, borderColor: colors.edge },
+              filled(colors.plate),
+              edged(colors.edge),
               line.first && styles.first,
               line.last && styles.last,
             ]}

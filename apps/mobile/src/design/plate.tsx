@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Inline, Stack } from './layout';
+import { edged, filled } from './paint';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { size, space, type Tone } from './tokens';
@@ -9,10 +10,7 @@ import { size, space, type Tone } from './tokens';
 export function Plate({ tone, style, ...rest }: ViewProps & { tone?: Tone }): ReactNode {
   const { colors } = useTheme();
   return (
-    <View
-      style={[styles.plate, { backgroundColor: colors.plate, borderColor: colors[tone ?? 'edge'] }, style]}
-      {...rest}
-    />
+    <View style={[styles.plate, filled(colors.plate), edged(colors[tone ?? 'edge']), style]} {...rest} />
   );
 }
 
@@ -23,7 +21,7 @@ export function Rows({ children }: { children: ReactNode }): ReactNode {
     <Plate style={styles.flush}>
       <View style={styles.underEdge}>
         {Children.map(children, (child) =>
-          child ? <View style={[styles.ruled, { borderColor: colors.edge }]}>{child}</View> : null,
+          child ? <View style={[styles.ruled, edged(colors.edge)]}>{child}</View> : null,
         )}
       </View>
     </Plate>

@@ -1,7 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { filled } from './paint';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { size, space, type Tone } from './tokens';
@@ -48,7 +48,7 @@ export function Row({
         ) : null}
         {children}
       </View>
-      {end ?? (onPress && <Icon icon={ChevronRight} color="quiet" size={20} />)}
+      {end ?? (onPress && <Icon icon="chevron-right" color="quiet" size={20} />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -56,7 +56,7 @@ export function Row({
     <Touchable
       onPress={onPress}
       aria-current={selected}
-      style={[styles.row, selected && { backgroundColor: colors.wash.brand }]}
+      style={[styles.row, selected && filled(colors.wash.brand)]}
     >
       {content}
     </Touchable>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage } from '../hooks/language';
 import { IconButton } from './button';
+import { filled } from './paint';
 import { Text } from './text';
 import { useIsWide, useTheme } from './theme';
 import { size, space } from './tokens';
@@ -47,12 +47,12 @@ export function Screen({
   const sides = { paddingHorizontal: Math.max(insets.left, insets.right) };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.ground }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, filled(colors.ground)]}>
       <View style={[sides, { backgroundColor: colors.window, paddingTop: insets.top }]}>
         <View style={styles.header}>
           {hasBack && (
             <IconButton
-              icon={ArrowLeft}
+              icon="arrow-left"
               label={t('common.back')}
               color="indicator"
               onPress={() => navigation.goBack()}
@@ -106,7 +106,7 @@ export function BlankScreen({ children }: { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.fill, { backgroundColor: colors.ground }]}>
+    <View style={[styles.fill, filled(colors.ground)]}>
       <View style={{ height: top + size.mainButton, backgroundColor: colors.window }} />
       {children}
     </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { edged } from './paint';
 import { useIsWide, useTheme } from './theme';
 import { size } from './tokens';
 
@@ -9,7 +10,7 @@ export function Split({ detail, children }: { detail: ReactNode; children: React
   const wide = useIsWide();
   return (
     <View style={styles.split}>
-      <View style={wide ? [styles.list, { borderColor: colors.edge }] : styles.fill}>{children}</View>
+      <View style={wide ? [styles.list, edged(colors.edge)] : styles.fill}>{children}</View>
       {wide && <View style={styles.fill}>{detail}</View>}
     </View>
   );

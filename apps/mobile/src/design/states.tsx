@@ -1,10 +1,9 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLanguage } from '../hooks/language';
 import { Button, type Action } from './button';
 import { Icon, type Glyph } from './icon';
+import { edged, filled } from './paint';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { size, space, type Tone } from './tokens';
@@ -22,7 +21,7 @@ export function EmptyState({ icon, title, detail, tone = 'brand', action }: Empt
   const { colors } = useTheme();
   return (
     <View style={styles.state}>
-      <View style={[styles.emblem, { backgroundColor: colors.wash[tone], borderColor: colors.edge }]}>
+      <View style={[styles.emblem, filled(colors.wash[tone]), edged(colors.edge)]}>
         <Icon icon={icon} color={tone} size={32} />
       </View>
       <Text variant="heading" centered style={styles.words}>
@@ -59,9 +58,9 @@ export function ErrorState({ onRetry, ...words }: ErrorStateProps): ReactNode {
   return (
     <EmptyState
       {...words}
-      icon={TriangleAlert}
+      icon="triangle-alert"
       tone="caution"
-      action={{ label: t('common.retry'), icon: RefreshCw, onPress: onRetry }}
+      action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: onRetry }}
     />
   );
 }

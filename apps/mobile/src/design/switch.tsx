@@ -1,7 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { edged, filled } from './paint';
 import { Row } from './row';
 import { useTheme } from './theme';
 import { size } from './tokens';
@@ -22,13 +22,11 @@ export function Switch({ label, detail, icon, value, onChange }: SwitchProps): R
     <View
       style={[
         styles.track,
-        value
-          ? [styles.on, { backgroundColor: colors.brand, borderColor: colors.brand }]
-          : { borderColor: colors.quiet },
+        value ? [styles.on, filled(colors.brand), edged(colors.brand)] : edged(colors.quiet),
       ]}
     >
-      <View style={[styles.thumb, { backgroundColor: value ? colors.onFill : colors.quiet }]}>
-        {value && <Icon icon={Check} color="brand" size={16} />}
+      <View style={[styles.thumb, filled(value ? colors.onFill : colors.quiet)]}>
+        {value && <Icon icon="check" color="brand" size={16} />}
       </View>
     </View>
   );

@@ -1,14 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useLanguage } from '../hooks/language';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Inline, Stack } from './layout';
+import { edged, filled } from './paint';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { size, space } from './tokens';
@@ -51,7 +47,8 @@ export function TextField({
       <View
         style={[
           styles.frame,
-          { backgroundColor: colors.plate, borderColor: edge },
+          filled(colors.plate),
+          edged(edge),
           focused && [styles.lit, { outlineColor: edge }],
         ]}
       >
@@ -81,7 +78,7 @@ export function TextField({
         />
         {secureTextEntry && (
           <IconButton
-            icon={revealed ? EyeOff : Eye}
+            icon={revealed ? 'eye-off' : 'eye'}
             label={t(revealed ? 'field.conceal' : 'field.reveal')}
             color="quiet"
             onPress={() => setRevealed(!revealed)}
@@ -102,7 +99,7 @@ export function TextField({
 export function FieldError({ message }: { message: string }): ReactNode {
   return (
     <Inline role="alert" aria-live="polite" gap="xs">
-      <Icon icon={CircleAlert} color="danger" size={16} />
+      <Icon icon="circle-alert" color="danger" size={16} />
       <Text variant="caption" strong color="danger">
         {message}
       </Text>
@@ -130,13 +127,13 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       maxLength={100}
       start={
         <View style={styles.lens}>
-          <Icon icon={Search} color="quiet" size={20} />
+          <Icon icon="search" color="quiet" size={20} />
         </View>
       }
       end={
         props.value !== '' && (
           <IconButton
-            icon={X}
+            icon="x"
             label={t('field.clear')}
             color="quiet"
             onPress={() => props.onChangeText('')}
@@ -151,7 +148,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
 export function SearchBar(props: SearchFieldProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={[styles.bar, { backgroundColor: colors.plate, borderColor: colors.edge }]}>
+    <View style={[styles.bar, filled(colors.plate), edged(colors.edge)]}>
       <SearchField {...props} />
     </View>
   );

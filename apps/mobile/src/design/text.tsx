@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
-import {
-  Text as NativeText,
-  StyleSheet,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { inked } from './paint';
 import { useTheme, type Theme } from './theme';
 import type { Ink } from './tokens';
 
@@ -13,15 +9,6 @@ interface TextProps extends NativeTextProps {
   color?: Ink;
   strong?: boolean;
   centered?: boolean;
-}
-
-const inkStyles = new Map<string, TextStyle>();
-
-/** A browser gets a created style as a ready class, and has to work out a plain one at every drawing. */
-function inkStyle(color: string): TextStyle {
-  const style = inkStyles.get(color) ?? StyleSheet.create({ ink: { color } }).ink;
-  inkStyles.set(color, style);
-  return style;
 }
 
 export function Text({
@@ -38,7 +25,7 @@ export function Text({
       style={[
         styles.text,
         type[variant],
-        inkStyle(colors[color]),
+        inked(colors[color]),
         strong && styles.strong,
         centered && styles.centered,
         style,

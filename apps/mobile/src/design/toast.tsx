@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -29,7 +29,9 @@ const config: ToastConfig = {
 /** Toasts drop in under the header, so that they cover neither the way back nor the main button. */
 export function Toasts(): ReactNode {
   const { top } = useSafeAreaInsets();
-  return <Toast type="notice" config={config} topOffset={top + size.mainButton + space.sm} />;
+  // Nothing is toasted before a tap, so the first screen does not wait for the library.
+  const wanted = useDeferredValue(true, false);
+  return wanted && <Toast type="notice" config={config} topOffset={top + size.mainButton + space.sm} />;
 }
 
 const styles = StyleSheet.create({

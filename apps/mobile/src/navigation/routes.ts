@@ -1,4 +1,4 @@
-import type { HoldReason, WorkPhase } from '@emt/domain';
+import type { HoldReason, Role, WorkPhase } from '@emt/domain';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -8,6 +8,13 @@ export type TabRoutes = {
   Approvals: undefined;
   Team: undefined;
   Settings: undefined;
+};
+
+export type TabName = keyof TabRoutes;
+
+export const tabsFor: Record<Role, readonly TabName[]> = {
+  technician: ['Tasks', 'Map', 'Settings'],
+  supervisor: ['Tasks', 'Map', 'Approvals', 'Team', 'Settings'],
 };
 
 export type VisitRoutes = {

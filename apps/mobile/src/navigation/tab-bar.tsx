@@ -1,22 +1,17 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import MapIcon from 'lucide-react-native/icons/map';
-import Settings from 'lucide-react-native/icons/settings';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, size, space, Text, Touchable, useTheme, type Glyph } from '../design';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { edged, filled, Icon, size, space, Text, Touchable, useTheme, type Glyph } from '../design';
 import { awaitsDecision } from '../features/approvals/queue';
 import { useAccount, useClient, useLanguage, useLiveInView } from '../hooks';
-import type { TabRoutes } from './routes';
+import { tabsFor, type TabName } from './routes';
 
-const icons: Record<keyof TabRoutes, Glyph> = {
-  Tasks: ClipboardList,
-  Map: MapIcon,
-  Approvals: BadgeCheck,
-  Team: Users,
-  Settings,
+const icons: Record<TabName, Glyph> = {
+  Tasks: 'clipboard-list',
+  Map: 'map',
+  Approvals: 'badge-check',
+  Team: 'users',
+  Settings: 'settings',
 };
 
 /** Five labels must share a narrow phone, as they do in the system's own tab bars. */
@@ -28,7 +23,7 @@ function WaitingCount({ rail }: { rail: boolean }): ReactNode {
   const count = useLiveInView(useClient().tasks).filter(awaitsDecision).length;
   if (count === 0) return null;
   return (
-    <View style={[styles.count, !rail && styles.onIcon, { backgroundColor: colors.brand }]}>
+    <View style={[styles.count, !rail && styles.onIcon, filled(colors.brand)]}>
       <Text strong centered color="onFill" maxFontSizeMultiplier={labelScaleLimit} style={styles.small}>
         {format.number(count)}
       </Text>
@@ -36,31 +31,32 @@ function WaitingCount({ rail }: { rail: boolean }): ReactNode {
   );
 }
 
+interface TabBarProps {
+  current: string | undefined;
+  onOpen: (name: TabName) => void;
+  rail?: boolean;
+}
+
 /** A bar along the bottom that grows with its script, or in a wide window a rail along the side. */
-export function TabBar({
-  state,
-  navigation,
-  insets,
-  rail,
-}: BottomTabBarProps & { rail: boolean }): ReactNode {
+export function TabBar({ current, onOpen, rail = false }: TabBarProps): ReactNode {
   const { t } = useLanguage();
   const { colors } = useTheme();
-  const { company } = useAccount();
+  const insets = useSafeAreaInsets();
+  const { company, employee } = useAccount();
 
-  const tabs = state.routes.map((route, index) => {
-    const name = route.name as keyof TabRoutes;
-    const open = index === state.index;
+  const tabs = tabsFor[employee.role].map((name) => {
+    const open = name === current;
     const color = open ? 'brand' : 'quiet';
     return (
       <Touchable
-        key={route.key}
+        key={name}
         role="tab"
         aria-selected={open}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => onOpen(name)}
         style={[
           rail ? styles.railTab : styles.barTab,
-          { borderColor: open ? colors.brand : colors.plate },
-          open && { backgroundColor: colors.wash.brand },
+          edged(open ? colors.brand : colors.plate),
+          open && filled(colors.wash.brand),
         ]}
       >
         <Icon icon={icons[name]} color={color} />

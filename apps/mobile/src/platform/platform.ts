@@ -88,7 +88,7 @@ export interface MapProps {
 export interface Platform {
   kind: 'phone' | 'browser';
   /** The device's own language, if it is one of the four. */
-  language: Language | null;
+  language: () => Language | null;
   /** The family that covers all four scripts, at weights 400 and 600. Undefined leaves it to the system's faces. */
   fontFamily: string | undefined;
   locator: Locator;

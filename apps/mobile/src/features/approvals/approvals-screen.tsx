@@ -1,4 +1,3 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useMemo, useState, type ReactNode } from 'react';
 import { EmptyState, IconButton, List, Screen, Split, useIsWide } from '../../design';
 import { useClient, useLanguage, useLiveInView, useToggled } from '../../hooks';
@@ -65,7 +64,7 @@ export function ApprovalsScreen(): ReactNode {
           empty={
             <OnceLoaded>
               <EmptyState
-                icon={BadgeCheck}
+                icon="badge-check"
                 tone="good"
                 title={t('approvals.none')}
                 detail={t('approvals.noneDetail')}

@@ -1,4 +1,3 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { Button, showToast, useConfirm } from '../../design';
 import { useClient, useCommand, useLanguage } from '../../hooks';
@@ -25,7 +24,7 @@ export function ApproveTogether({ taskIds }: { taskIds: readonly string[] }): Re
   return (
     <Button
       kind="main"
-      icon={CheckCheck}
+      icon="check-check"
       label={label}
       busy={busy}
       disabledReason={count === 0 ? t('approvals.tickOne') : null}

@@ -1,9 +1,7 @@
 import { subjectOf } from '@emt/domain';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Badges, Icon, Row, size, Stack, Text, Touchable, useTheme } from '../../design';
+import { Badge, Badges, edged, Icon, Row, size, Stack, Text, Touchable, useTheme } from '../../design';
 import { useLanguage } from '../../hooks';
 import { submittedAtOf } from '../tasks/day';
 import { VisitTypeBadge } from '../tasks/task-badges';
@@ -37,9 +35,9 @@ export function SubmissionRow({
           aria-checked={ticked}
           aria-label={client.name}
           onPress={onTick}
-          style={[styles.tick, { borderColor: colors.edge }]}
+          style={[styles.tick, edged(colors.edge)]}
         >
-          <Icon icon={ticked ? SquareCheck : Square} color={ticked ? 'brand' : 'quiet'} size={26} />
+          <Icon icon={ticked ? 'square-check' : 'square'} color={ticked ? 'brand' : 'quiet'} size={26} />
         </Touchable>
       )}
       <Stack grow>

@@ -1,7 +1,6 @@
 import { isHopeless } from '@emt/client';
 import { checkEditable, type Entry } from '@emt/domain';
 import { answerText } from '@emt/i18n';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactNode } from 'react';
 import { Banner, Button, EmptyState, Inline, List, Row, Screen, Stack, Text, useConfirm } from '../../design';
 import { describeFailure, useClient, useCommand, useLanguage, useLive, type Wording } from '../../hooks';
@@ -74,7 +73,7 @@ export function AttentionScreen(): ReactNode {
         renderItem={renderItem}
         empty={
           <EmptyState
-            icon={CircleCheck}
+            icon="circle-check"
             tone="good"
             title={t('attention.none')}
             detail={t('attention.noneDetail')}

@@ -1,9 +1,8 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, type ScrollView } from 'react-native';
 import {
   Button,
+  filled,
   IconButton,
   Indicator,
   Inline,
@@ -17,24 +16,23 @@ import {
 import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { ElevatorGone } from '../elevator/elevator-rows';
-import { Trailing } from '../visit/pacing';
 import { elevatorProgress, nextStep, progressOf } from '../visit/progress';
 import { stepIcons, useSteps } from '../visit/steps';
-import { useEditable, useTaskValue, useWorkBarred } from '../visit/task-scope';
+import { useEditable, useTrailingValue, useWorkBarred } from '../visit/task-scope';
 import { ItemList } from './item-list';
 
 const useMissingKeys = (elevatorId: string): string[] =>
-  useTaskValue(({ file }) => elevatorProgress(file, elevatorId)?.missingKeys ?? []);
+  useTrailingValue(({ file }) => elevatorProgress(file, elevatorId)?.missingKeys ?? []);
 
 function Tally({ elevatorId }: { elevatorId: string }): ReactNode {
   const { t } = useLanguage();
   const { colors } = useTheme();
-  const total = useTaskValue(({ file }) => progressOf(file).required);
+  const total = useTrailingValue(({ file }) => progressOf(file).required);
   const done = total - useMissingKeys(elevatorId).length;
   if (total === 0) return null;
   return (
-    <Trailing>
-      <Inline style={[styles.tally, { backgroundColor: colors.plate }]}>
+    <>
+      <Inline style={[styles.tally, filled(colors.plate)]}>
         <Text variant="caption" color="quiet">
           {t('checklist.required')}
         </Text>
@@ -45,7 +43,7 @@ function Tally({ elevatorId }: { elevatorId: string }): ReactNode {
         label={t('step.checklist')}
         tone={done === total ? 'good' : 'brand'}
       />
-    </Trailing>
+    </>
   );
 }
 
@@ -62,23 +60,19 @@ function Onward({
   const barred = useWorkBarred();
   const missingKeys = useMissingKeys(elevatorId);
   const [first] = missingKeys;
-  const label = useTaskValue(({ file }) => {
+  const label = useTrailingValue(({ file }) => {
     const step = nextStep(file);
     const other = step.kind === 'checklist' && elevatorProgress(file, step.elevatorId ?? null);
     return other ? t('checklist.onTo', { elevator: other.label }) : next.label;
   });
-  return (
-    <Trailing>
-      {first === undefined || barred ? (
-        <Button kind="main" {...next} label={label} />
-      ) : (
-        <Button
-          icon={ArrowDown}
-          label={t('checklist.showNext', { count: missingKeys.length })}
-          onPress={() => onSeek(first)}
-        />
-      )}
-    </Trailing>
+  return first === undefined || barred ? (
+    <Button kind="main" {...next} label={label} />
+  ) : (
+    <Button
+      icon="arrow-down"
+      label={t('checklist.showNext', { count: missingKeys.length })}
+      onPress={() => onSeek(first)}
+    />
   );
 }
 
@@ -100,8 +94,8 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<'Checklist'>)
   const { t } = useLanguage();
   const editable = useEditable();
   const barred = useWorkBarred();
-  const label = useTaskValue(({ file }) => elevatorProgress(file, elevatorId)?.label);
-  const verified = useTaskValue(({ file }) => elevatorProgress(file, elevatorId)?.verified);
+  const label = useTrailingValue(({ file }) => elevatorProgress(file, elevatorId)?.label);
+  const verified = useTrailingValue(({ file }) => elevatorProgress(file, elevatorId)?.verified);
   const scroll = useRef<ScrollView>(null);
   const scrollTo = useCallback((y: number) => scroll.current?.scrollTo({ y }), []);
   const [sought, setSought] = useState({ itemKey });
@@ -118,7 +112,7 @@ export function ChecklistScreen({ route, navigation }: ScreenProps<'Checklist'>)
       subtitle={t('step.checklist')}
       actions={
         <IconButton
-          icon={BookOpen}
+          icon="book-open"
           color="indicator"
           label={t('elevator.history')}
           onPress={() => navigation.navigate('Elevator', { taskId, elevatorId })}

@@ -1,6 +1,5 @@
 import { latinDigits, parseDecimal, readAnswer } from '@emt/domain';
 import { answerText, rangeText } from '@emt/i18n';
-import Diff from 'lucide-react-native/icons/diff';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { IconButton, space, Text } from '../../design';
@@ -93,7 +92,7 @@ export function DecimalAnswer({ elevatorId, item, label, value, readOnly, save }
         // A phone's decimal keypad has no minus.
         start={
           !readOnly &&
-          (item.min ?? -1) < 0 && <IconButton icon={Diff} label={t('checklist.sign')} onPress={changeSign} />
+          (item.min ?? -1) < 0 && <IconButton icon="diff" label={t('checklist.sign')} onPress={changeSign} />
         }
         end={
           item.unit ? (

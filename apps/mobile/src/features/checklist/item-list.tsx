@@ -4,7 +4,7 @@ import { Section, space } from '../../design';
 import { useLanguage } from '../../hooks';
 import { useGradually } from '../visit/pacing';
 import { progressOf } from '../visit/progress';
-import { useTaskValue } from '../visit/task-scope';
+import { useTrailingValue } from '../visit/task-scope';
 import { ItemPlate } from './item-plate';
 import { headingOf } from './wording';
 
@@ -30,7 +30,7 @@ interface ItemListProps {
 /** One elevator's items. All stay mounted, since a recycled row would take the keyboard's focus with it. */
 export function ItemList({ elevatorId, readOnly, sought, scrollTo }: ItemListProps): ReactNode {
   const { language } = useLanguage();
-  const items = useTaskValue(({ file }) => progressOf(file).items);
+  const items = useTrailingValue(({ file }) => progressOf(file).items);
   const drawn = useGradually(items.length, 3);
   const list = useRef<View>(null);
   const target = useRef<View>(null);

@@ -7,7 +7,7 @@ import { useClient, useLanguage, useShowFailure } from '../../hooks';
 import { severityLooks } from '../findings/finding-facts';
 import { AutosavedField, useAutosave } from '../visit/autosave';
 import { oncePerFile } from '../visit/progress';
-import { useTaskId, useTaskValue } from '../visit/task-scope';
+import { useTaskId, useTaskValue, useTrailingValue } from '../visit/task-scope';
 import type { AnswerProps } from './answer-props';
 import { DecimalAnswer } from './decimal-answer';
 
@@ -64,6 +64,36 @@ const controls = { bool: TappedAnswer, choice: TappedAnswer, decimal: DecimalAns
 
 const answersIn = oncePerFile(answersOf);
 
+/** Watches its own answer, so that a tap draws one control. */
+function Answer({ elevatorId, item, ...rest }: Omit<AnswerProps, 'value' | 'save'>): ReactNode {
+  const { work } = useClient();
+  const taskId = useTaskId();
+  const value = useTaskValue(({ file }) => answersIn(file)(elevatorId, item));
+  const Control = controls[item.kind];
+  return (
+    <Control
+      {...rest}
+      elevatorId={elevatorId}
+      item={item}
+      value={value}
+      save={(given) => work.answer(taskId, elevatorId, item.key, given)}
+    />
+  );
+}
+
+/** It moves everything under it, so it follows the answer by a frame. */
+const FindingBadge = memo(function FindingBadge({
+  elevatorId,
+  item,
+}: Pick<AnswerProps, 'elevatorId' | 'item'>): ReactNode {
+  const { t } = useLanguage();
+  const found = useTrailingValue(({ file }) => {
+    const value = answersIn(file)(elevatorId, item);
+    return value !== undefined && !isHealthy(item, value);
+  });
+  return found && <Badge {...severityLooks.repair} label={t('checklist.finding')} />;
+});
+
 interface ItemPlateProps {
   elevatorId: string;
   item: ChecklistItem;
@@ -72,22 +102,17 @@ interface ItemPlateProps {
   sought: boolean;
 }
 
-/** Watches its own answer, so that a tap draws one item. */
 export const ItemPlate = memo(function ItemPlate({
   elevatorId,
   item,
   readOnly,
   sought,
 }: ItemPlateProps): ReactNode {
-  const { work } = useClient();
-  const { t, language } = useLanguage();
-  const taskId = useTaskId();
-  const value = useTaskValue(({ file }) => answersIn(file)(elevatorId, item));
-  const label = labelIn(item.label, language);
-  const Control = controls[item.kind];
+  const label = labelIn(item.label, useLanguage().language);
+  const awaited = useTrailingValue(({ file }) => sought && answersIn(file)(elevatorId, item) === undefined);
 
   return (
-    <Plate tone={sought && value === undefined ? 'brand' : undefined} style={styles.plate}>
+    <Plate tone={awaited ? 'brand' : undefined} style={styles.plate}>
       <Text strong>
         {label}
         {item.required && (
@@ -96,17 +121,8 @@ export const ItemPlate = memo(function ItemPlate({
           </Text>
         )}
       </Text>
-      <Control
-        elevatorId={elevatorId}
-        item={item}
-        label={label}
-        value={value}
-        readOnly={readOnly}
-        save={(given) => work.answer(taskId, elevatorId, item.key, given)}
-      />
-      {value !== undefined && !isHealthy(item, value) && (
-        <Badge {...severityLooks.repair} label={t('checklist.finding')} />
-      )}
+      <Answer elevatorId={elevatorId} item={item} label={label} readOnly={readOnly} />
+      <FindingBadge elevatorId={elevatorId} item={item} />
     </Plate>
   );
 });

@@ -3,9 +3,9 @@ import { answerText } from '@emt/i18n';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { Inline, size, Stack, Text, useTheme } from '../../design';
+import { edged, Inline, size, Stack, Text, useTheme } from '../../design';
 import { useLanguage } from '../../hooks';
-import { useTaskValue } from '../visit/task-scope';
+import { useTrailingValue } from '../visit/task-scope';
 
 const [width, height, margin] = [112, 52, 8];
 
@@ -30,7 +30,7 @@ function Chart({ item, values }: { item: ChecklistItem; values: readonly number[
     <View
       role="img"
       aria-label={t('checklist.trend', { values: values.map(format.number).join('; ') })}
-      style={[styles.chart, { borderColor: colors.edge }]}
+      style={[styles.chart, edged(colors.edge)]}
     >
       <Svg width={width} height={height}>
         {bounds.length > 0 && <Path d={`M0 ${top}H${width}V${bottom}H0Z`} fill={colors.wash.good} />}
@@ -68,7 +68,7 @@ interface TrendProps {
 /** The previous reading and the way there. Nothing, if the elevator has none. */
 export const Trend = memo(function Trend({ elevatorId, item, current }: TrendProps): ReactNode {
   const wording = useLanguage();
-  const readings = useTaskValue(({ file }) => earlierReadings(file, elevatorId, item));
+  const readings = useTrailingValue(({ file }) => earlierReadings(file, elevatorId, item));
   const last = readings.at(-1);
   if (!last) return null;
   return (

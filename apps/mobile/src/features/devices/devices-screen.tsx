@@ -1,8 +1,5 @@
 import { searchKey, type Device } from '@emt/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import Ban from 'lucide-react-native/icons/ban';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Inline, List, Row, Screen, SearchBar, space, useConfirm } from '../../design';
@@ -50,9 +47,9 @@ function DeviceRow({ device }: { device: Device }): ReactNode {
         <DeviceFacts device={device} />
         <Inline wrap style={styles.deeds}>
           {device.status === 'bound' && !own && (
-            <Button grow icon={Ban} label={t('devices.block')} onPress={() => ask('block')} />
+            <Button grow icon="ban" label={t('devices.block')} onPress={() => ask('block')} />
           )}
-          <Button grow icon={Unlink} label={t('devices.unbind')} onPress={() => ask('unbind')} />
+          <Button grow icon="unlink" label={t('devices.unbind')} onPress={() => ask('unbind')} />
         </Inline>
       </Row>
     </View>
@@ -93,7 +90,7 @@ export function DevicesScreen({ route }: ScreenProps<'Devices'>): ReactNode {
             {query.trim() ? (
               <NoMatches />
             ) : (
-              <EmptyState icon={Smartphone} title={t('devices.none')} detail={t('devices.noneDetail')} />
+              <EmptyState icon="smartphone" title={t('devices.none')} detail={t('devices.noneDetail')} />
             )}
           </OnceRead>
         }

@@ -1,6 +1,3 @@
-import Ban from 'lucide-react-native/icons/ban';
-import QrCode from 'lucide-react-native/icons/qr-code';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { Badge, Badges } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -23,12 +20,12 @@ export function ElevatorBadges({
   return (
     <Badges>
       {verified ? (
-        <Badge bare icon={ShieldCheck} tone="good" label={t('elevator.verified')} />
+        <Badge bare icon="shield-check" tone="good" label={t('elevator.verified')} />
       ) : (
-        <Badge bare icon={QrCode} label={t('elevator.notScanned')} />
+        <Badge bare icon="qr-code" label={t('elevator.notScanned')} />
       )}
       {unsafe && <Badge {...severityLooks.unsafe} label={t('severity.unsafe')} />}
-      {outOfService && <Badge icon={Ban} tone="danger" label={t('elevator.outOfService')} />}
+      {outOfService && <Badge icon="ban" tone="danger" label={t('elevator.outOfService')} />}
       {openFindings > 0 && (
         <Badge {...severityLooks.repair} label={t('findings.count', { count: openFindings })} />
       )}

@@ -1,5 +1,4 @@
 import type { TaskFile } from '@emt/domain';
-import Ban from 'lucide-react-native/icons/ban';
 import { memo, type ReactNode } from 'react';
 import { EmptyState, Indicator, Row, Rows, Screen, Section } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -72,7 +71,7 @@ export function ElevatorGone(): ReactNode {
   return (
     <Screen title={t('elevator.one')}>
       <EmptyState
-        icon={Ban}
+        icon="ban"
         tone="caution"
         title={t('failure.unknown_elevator')}
         detail={t('remedy.stopWork')}

@@ -1,7 +1,5 @@
 import { earlierReadings, labelIn } from '@emt/domain';
 import { rangeText } from '@emt/i18n';
-import Ban from 'lucide-react-native/icons/ban';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Button, Row, Rows, Screen, Section, Switch } from '../../design';
 import { useAccount, useClient, useCommand, useLanguage } from '../../hooks';
@@ -63,7 +61,7 @@ export function ElevatorScreen({ route, navigation }: ScreenProps<'Elevator'>): 
         editable && (
           <Button
             kind="main"
-            icon={TriangleAlert}
+            icon="triangle-alert"
             label={t('findings.raise')}
             disabledReason={barred}
             onPress={() => navigation.navigate('Finding', { taskId, elevatorId })}
@@ -77,7 +75,7 @@ export function ElevatorScreen({ route, navigation }: ScreenProps<'Elevator'>): 
         </Row>
         {!barred && (
           <Switch
-            icon={Ban}
+            icon="ban"
             label={t('elevator.leftOut')}
             value={elevator.outOfService}
             onChange={(outOfService) =>

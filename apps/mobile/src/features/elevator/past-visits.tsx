@@ -1,5 +1,4 @@
 import { pastVisits } from '@emt/domain';
-import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { Badge, Badges, Fact, Row, Rows, Section, Stack, Text } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -21,7 +20,7 @@ export function PastVisits({ elevatorId }: { elevatorId: string }): ReactNode {
               <Stack>
                 <Badges>
                   <VisitTypeBadge visitType={visitType} />
-                  {outOfService && <Badge icon={Ban} tone="danger" label={t('elevator.leftOut')} />}
+                  {outOfService && <Badge icon="ban" tone="danger" label={t('elevator.leftOut')} />}
                 </Badges>
                 {workNote !== '' && <Text selectable>{workNote}</Text>}
                 {parts.length > 0 && (

@@ -1,6 +1,4 @@
 import type { Printable } from '@emt/client';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
 import { Button, Section } from '../../design';
 import { useLanguage, usePdf } from '../../hooks';
@@ -18,7 +16,7 @@ function PrintButton({
   const label = t(`elevator.${printable.kind}`);
   return (
     <Button
-      icon={printable.kind === 'logbook' ? BookOpen : QrCode}
+      icon={printable.kind === 'logbook' ? 'book-open' : 'qr-code'}
       label={label}
       busy={busy}
       onPress={() => open(printable, `${name} ${label}`)}

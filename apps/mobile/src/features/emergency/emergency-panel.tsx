@@ -1,8 +1,5 @@
 import { emergencyTimes, type EmergencyTimes } from '@emt/domain';
 import { useIsFocused } from '@react-navigation/native';
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import Power from 'lucide-react-native/icons/power';
-import Siren from 'lucide-react-native/icons/siren';
 import { memo, type ReactNode } from 'react';
 import { Button, Icon, Indicator, Inline, Plate, Stack, Text } from '../../design';
 import { useClient, useCommand, useLanguage, useNowMs } from '../../hooks';
@@ -17,7 +14,7 @@ function RunningClock({ reportedAt }: Pick<EmergencyTimes, 'reportedAt'>): React
   const nowMs = useNowMs(useIsFocused() ? 1000 : hourMs);
   return (
     <Inline role="timer" gap="md">
-      <Icon icon={Siren} color="danger" size={28} />
+      <Icon icon="siren" color="danger" size={28} />
       <Stack grow>
         <Text strong color="danger">
           {t('emergency.sinceReported')}
@@ -54,12 +51,12 @@ export const EmergencyPanel = memo(function EmergencyPanel(): ReactNode {
           {times.releasedAt === null && (
             <Button
               tone="danger"
-              icon={DoorOpen}
+              icon="door-open"
               label={t('moment.releasedAt')}
               onPress={() => run(() => work.record(taskId, 'milestone', { kind: 'released' }))}
             />
           )}
-          <Button icon={Power} label={t('moment.restoredAt')} onPress={restore} />
+          <Button icon="power" label={t('moment.restoredAt')} onPress={restore} />
         </>
       )}
     </Plate>

@@ -1,5 +1,4 @@
 import { emergencyTimes } from '@emt/domain';
-import Power from 'lucide-react-native/icons/power';
 import type { ReactNode } from 'react';
 import { Banner } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -20,7 +19,7 @@ export function RestoreReminder(): ReactNode {
       tone="caution"
       title={t('emergency.runsAgain')}
       detail={t('emergency.runsAgainDetail')}
-      action={{ icon: Power, label: t('moment.restoredAt'), onPress: restore }}
+      action={{ icon: 'power', label: t('moment.restoredAt'), onPress: restore }}
     />
   );
 }

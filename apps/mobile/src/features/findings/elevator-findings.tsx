@@ -1,7 +1,4 @@
 import { openFindings, severities, type Finding } from '@emt/domain';
-import Check from 'lucide-react-native/icons/check';
-import Trash from 'lucide-react-native/icons/trash';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Button, IconButton, Inline, Rows, Section, Text } from '../../design';
 import { useClient, useCommand, useLanguage } from '../../hooks';
@@ -32,14 +29,14 @@ export function ElevatorFindings({ elevatorId }: { elevatorId: string }): ReactN
     <Inline>
       <Button
         grow
-        icon={Check}
+        icon="check"
         label={t('findings.markFixed')}
         disabledReason={barred}
         onPress={() => run(() => work.record(file.id, 'repair', { findingId: id }))}
       />
       {taskId === file.id && !answer && (
         <IconButton
-          icon={Trash}
+          icon="trash"
           color="quiet"
           label={t('common.delete')}
           onPress={() => remove(id, t('findings.delete'))}
@@ -69,7 +66,7 @@ export function ElevatorFindings({ elevatorId }: { elevatorId: string }): ReactN
               <FindingFacts key={id} finding={finding} fixed media={file.media}>
                 {editable && (
                   <Button
-                    icon={Undo2}
+                    icon="undo-2"
                     label={t('findings.reopen')}
                     onPress={() => run(() => work.remove(file.id, 'repair', id))}
                   />

@@ -1,18 +1,14 @@
 import { labelIn, type ReportFinding, type ReportMedia, type Severity } from '@emt/domain';
 import { answerText } from '@emt/i18n';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { Badge, Badges, Fact, Inline, Row, Stack, Text, type BadgeLook } from '../../design';
 import { useLanguage, type Wording } from '../../hooks';
 import { Gallery } from '../media/gallery';
 
 export const severityLooks: Record<Severity, BadgeLook> = {
-  advisory: { icon: Info, tone: 'brand' },
-  repair: { icon: Wrench, tone: 'caution' },
-  unsafe: { icon: OctagonAlert, tone: 'danger' },
+  advisory: { icon: 'info', tone: 'brand' },
+  repair: { icon: 'wrench', tone: 'caution' },
+  unsafe: { icon: 'octagon-alert', tone: 'danger' },
 };
 
 interface FindingFactsProps {
@@ -55,7 +51,7 @@ export function FindingFacts({ finding, fixed, media, children }: FindingFactsPr
         <Badges>
           <Badge {...severityLooks[severity]} label={t(`severity.${severity}`)} />
           {answer && <Badge label={answerText(answer, answer.value, wording)} />}
-          {fixed && <Badge icon={CircleCheck} tone="good" label={t('findings.fixed')} />}
+          {fixed && <Badge icon="circle-check" tone="good" label={t('findings.fixed')} />}
         </Badges>
         {note !== '' && <Text selectable>{note}</Text>}
         {partNeeded !== '' && <Fact label={t('findings.partNeeded')} value={partNeeded} />}

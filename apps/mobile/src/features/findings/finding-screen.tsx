@@ -1,6 +1,5 @@
 import type { Capture, Result } from '@emt/client';
 import { components, limits, severities, type Component, type Severity } from '@emt/domain';
-import Ban from 'lucide-react-native/icons/ban';
 import { useRef, useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
@@ -128,7 +127,7 @@ export function FindingScreen({ route }: ScreenProps<'Finding'>): ReactNode {
 
   const serviceSwitch = (
     <Rows>
-      <Switch icon={Ban} label={t('elevator.leftOut')} value={outOfService} onChange={setOutOfService} />
+      <Switch icon="ban" label={t('elevator.leftOut')} value={outOfService} onChange={setOutOfService} />
     </Rows>
   );
 

@@ -1,6 +1,4 @@
 import type { TaskFile } from '@emt/domain';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { Badge, Badges, EmptyState, List, Row, Screen, Strip } from '../../design';
 import { useClient, useLanguage, useLiveInView, usePlatform, useToday } from '../../hooks';
@@ -32,7 +30,7 @@ export function MapScreen(): ReactNode {
         ) : (
           <>
             {offline ? (
-              <Strip tone="caution" icon={WifiOff} title={t('map.offline')} />
+              <Strip tone="caution" icon="wifi-off" title={t('map.offline')} />
             ) : (
               <Strip tone="quiet" title={t('map.absent')} />
             )}
@@ -53,7 +51,7 @@ function SiteList({ files }: { files: TaskFile[] }): ReactNode {
       <Row title={client.name} detail={client.address} onPress={() => openTask(id)}>
         <Badges>
           <VisitTypeBadge visitType={visitType} />
-          <Badge bare icon={MapPin} label={format.coordinates(client)} />
+          <Badge bare icon="map-pin" label={format.coordinates(client)} />
         </Badges>
       </Row>
     ),
@@ -64,7 +62,7 @@ function SiteList({ files }: { files: TaskFile[] }): ReactNode {
       sections={sections}
       keyOf={idOf}
       renderItem={renderItem}
-      empty={<EmptyState icon={MapPin} title={t('map.none')} detail={t('tasks.noneDetail')} />}
+      empty={<EmptyState icon="map-pin" title={t('map.none')} detail={t('tasks.noneDetail')} />}
     />
   );
 }

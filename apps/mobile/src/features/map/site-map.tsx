@@ -1,6 +1,4 @@
 import { isFrozen, type Point, type TaskFile } from '@emt/domain';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Maximize from 'lucide-react-native/icons/maximize';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Dialog, IconButton, Inline, Rows, space, useTheme, type Tone } from '../../design';
@@ -101,13 +99,13 @@ export function SiteMap({ Map, files }: SiteMapProps): ReactNode {
         {files.length > 0 && (
           <Rows>
             <IconButton
-              icon={Maximize}
+              icon="maximize"
               label={t('map.showAll')}
               onPress={() => setFocus(files.map(siteOf))}
             />
           </Rows>
         )}
-        <Button icon={LocateFixed} label={t('map.locate')} {...locate} />
+        <Button icon="locate-fixed" label={t('map.locate')} {...locate} />
       </Inline>
       {sharingSite.length > 0 && (
         <Dialog

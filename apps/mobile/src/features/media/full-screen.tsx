@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +23,7 @@ export function FullScreen({ title, onClose, note, controls, children }: FullScr
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <Directed style={{ backgroundColor: colors.window, paddingTop: top, paddingBottom: bottom }}>
         <Inline style={styles.header}>
-          <IconButton icon={X} color="indicator" label={t('common.close')} onPress={onClose} />
+          <IconButton icon="x" color="indicator" label={t('common.close')} onPress={onClose} />
           <Stack grow>
             <Text role="heading" strong color="indicator">
               {title}

@@ -1,16 +1,13 @@
 import type { Capture } from '@emt/client';
 import { limits, type MediaKind } from '@emt/domain';
-import Camera from 'lucide-react-native/icons/camera';
-import Square from 'lucide-react-native/icons/square';
-import Video from 'lucide-react-native/icons/video';
 import { useRef, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, size, space, Text, Touchable, useTheme, type Glyph } from '../../design';
+import { edged, filled, Icon, size, space, Text, Touchable, useTheme, type Glyph } from '../../design';
 import { useLanguage, useNowMs } from '../../hooks';
 import type { ViewfinderControls, ViewfinderProps } from '../../platform/platform';
 import { FullScreen } from './full-screen';
 
-export const kindIcons: Record<MediaKind, Glyph> = { photo: Camera, video: Video };
+export const kindIcons: Record<MediaKind, Glyph> = { photo: 'camera', video: 'video' };
 
 function Stopwatch(): ReactNode {
   const { format } = useLanguage();
@@ -39,8 +36,8 @@ export function LiveCamera({ Viewfinder, kind, onDone, onError }: LiveCameraProp
   const [state, setState] = useState<'opening' | 'ready' | 'taking'>('opening');
   const recording = kind === 'video' && state === 'taking';
   const live = state === 'ready' || recording;
-  const shutter = recording
-    ? { icon: Square, label: t('camera.stop') }
+  const shutter: { icon: Glyph; label: string } = recording
+    ? { icon: 'square', label: t('camera.stop') }
     : { icon: kindIcons[kind], label: t(kind === 'photo' ? 'camera.shutter' : 'camera.record') };
 
   function press(): void {
@@ -64,8 +61,8 @@ export function LiveCamera({ Viewfinder, kind, onDone, onError }: LiveCameraProp
           onPress={press}
           style={[
             styles.shutter,
-            { borderColor: colors.indicator },
-            recording && { backgroundColor: colors.danger },
+            edged(colors.indicator),
+            recording && filled(colors.danger),
             !live && styles.unlit,
           ]}
         >

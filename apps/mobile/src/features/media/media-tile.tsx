@@ -1,17 +1,11 @@
 import type { Upload } from '@emt/client';
 import type { MediaItem } from '@emt/domain';
-import Clock from 'lucide-react-native/icons/clock';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Trash from 'lucide-react-native/icons/trash';
-import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Badge,
   Button,
+  filled,
   IconButton,
   ProgressBar,
   size,
@@ -26,11 +20,11 @@ import { useEditable, useTaskValue } from '../visit/task-scope';
 import { Thumbnail } from './thumbnail';
 
 const uploadLooks: Record<Upload['state'], BadgeLook> = {
-  queued: { icon: Clock, tone: 'caution' },
-  waiting_for_wifi: { icon: Wifi, tone: 'caution' },
-  uploading: { icon: CloudUpload, tone: 'brand' },
-  done: { icon: CloudCheck, tone: 'good' },
-  failed: { icon: CloudAlert, tone: 'danger' },
+  queued: { icon: 'clock', tone: 'caution' },
+  waiting_for_wifi: { icon: 'wifi', tone: 'caution' },
+  uploading: { icon: 'cloud-upload', tone: 'brand' },
+  done: { icon: 'cloud-check', tone: 'good' },
+  failed: { icon: 'cloud-alert', tone: 'danger' },
 };
 
 function UploadState({ item }: { item: MediaItem }): ReactNode {
@@ -49,7 +43,7 @@ function UploadState({ item }: { item: MediaItem }): ReactNode {
         <>
           <Text variant="caption">{describeFailure(t, failure).title}</Text>
           <Button
-            icon={RefreshCw}
+            icon="refresh-cw"
             label={t('upload.retry')}
             busy={busy}
             onPress={() => run(() => client.retryUpload(item.id))}
@@ -64,8 +58,8 @@ function UploadState({ item }: { item: MediaItem }): ReactNode {
 export function DeleteCorner({ onPress }: { onPress: () => unknown }): ReactNode {
   const { t } = useLanguage();
   return (
-    <View style={[styles.corner, { backgroundColor: useTheme().colors.scrim }]}>
-      <IconButton icon={Trash} color="indicator" label={t('common.delete')} onPress={onPress} />
+    <View style={[styles.corner, filled(useTheme().colors.scrim)]}>
+      <IconButton icon="trash" color="indicator" label={t('common.delete')} onPress={onPress} />
     </View>
   );
 }

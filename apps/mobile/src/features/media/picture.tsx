@@ -1,6 +1,4 @@
 import type { ReportMedia } from '@emt/domain';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, space, Stack, Text } from '../../design';
@@ -30,7 +28,7 @@ export function Picture({ item, size }: PictureProps): ReactNode {
   if (!source || failed === item) {
     return (
       <Stack grow gap="xs" style={styles.absent}>
-        <Icon icon={source ? CloudOff : Hourglass} color="indicator" />
+        <Icon icon={source ? 'cloud-off' : 'hourglass'} color="indicator" />
         <Text variant="caption" color="indicator" centered>
           {wording.t(source ? 'media.notShown' : 'media.notReceived')}
         </Text>

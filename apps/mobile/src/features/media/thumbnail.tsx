@@ -1,8 +1,7 @@
 import type { ReportMedia } from '@emt/domain';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Inline, size, space, Text, Touchable, useTheme } from '../../design';
+import { filled, Icon, Inline, size, space, Text, Touchable, useTheme } from '../../design';
 import { useLanguage } from '../../hooks';
 import { mediaName, Picture } from './picture';
 
@@ -14,7 +13,7 @@ interface ThumbnailProps {
 /** As wide as its parent. */
 export function Thumbnail({ item, onOpen }: ThumbnailProps): ReactNode {
   const wording = useLanguage();
-  const dark = { backgroundColor: useTheme().colors.window };
+  const dark = filled(useTheme().colors.window);
   return (
     <Touchable
       aria-label={mediaName(item, wording)}
@@ -24,7 +23,7 @@ export function Thumbnail({ item, onOpen }: ThumbnailProps): ReactNode {
       <Picture item={item} size="thumbnail" />
       {item.kind === 'video' && (
         <Inline gap="xs" style={[styles.length, dark]}>
-          <Icon icon={Play} color="indicator" size={14} />
+          <Icon icon="play" color="indicator" size={14} />
           <Text variant="caption" strong color="indicator">
             {item.durationS === null ? wording.t('mediaKind.video') : wording.format.clock(item.durationS)}
           </Text>

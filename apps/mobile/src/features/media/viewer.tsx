@@ -1,6 +1,4 @@
 import type { ReportMedia } from '@emt/domain';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { IconButton, Text } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -27,7 +25,7 @@ export function useViewer(items: readonly ReportMedia[]): {
         controls={
           <>
             <IconButton
-              icon={ChevronLeft}
+              icon="chevron-left"
               color="indicator"
               label={t('media.previous')}
               disabled={!previous}
@@ -37,7 +35,7 @@ export function useViewer(items: readonly ReportMedia[]): {
               {t('preview.progress', { done: index + 1, total: items.length })}
             </Text>
             <IconButton
-              icon={ChevronRight}
+              icon="chevron-right"
               color="indicator"
               label={t('media.next')}
               disabled={!next}

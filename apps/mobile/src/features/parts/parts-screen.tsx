@@ -1,13 +1,10 @@
 import { limits, onTime, parseDecimal, partFields, subjectOf } from '@emt/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import * as z from 'zod';
-import { Button, FormField, IconButton, Rows, Screen } from '../../design';
+import { Button, FormField, IconButton, Rows, Screen, type Action } from '../../design';
 import { useClient, useCommand, useLanguage, useLeaveGuard } from '../../hooks';
 import { ElevatorPicker } from '../elevator/elevator-picker';
 import { soleElevatorId } from '../visit/progress';
@@ -49,10 +46,10 @@ export function PartsScreen(): ReactNode {
     Keyboard.dismiss();
     reset();
   });
-  const main =
+  const main: Action =
     parts.length > 0 && !formState.isDirty
-      ? { icon: Check, label: t('common.done'), onPress: leave }
-      : { icon: Plus, label: t('parts.add'), onPress: add };
+      ? { icon: 'check', label: t('common.done'), onPress: leave }
+      : { icon: 'plus', label: t('parts.add'), onPress: add };
 
   return (
     <Screen title={t('parts.title')} footer={<Button kind="main" busy={busy} {...main} />}>
@@ -65,7 +62,7 @@ export function PartsScreen(): ReactNode {
               elevators={elevators}
               end={
                 <IconButton
-                  icon={Trash}
+                  icon="trash"
                   color="quiet"
                   label={t('common.delete')}
                   onPress={() => remove(part.id, t('parts.delete'))}

@@ -9,8 +9,6 @@ import {
   type ReportMedia,
 } from '@emt/domain';
 import { answerText } from '@emt/i18n';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Fragment, memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Icon, Inline, Row, Rows, Section, space, Stack, Text, Touchable } from '../../design';
@@ -77,7 +75,7 @@ const ElevatorPlate = memo(function ElevatorPlate({ elevator, media }: ElevatorP
         <Row
           title={label}
           detail={t('preview.answered', { done, total: checklist.length })}
-          end={<Icon icon={open ? ChevronUp : ChevronDown} color="quiet" size={20} />}
+          end={<Icon icon={open ? 'chevron-up' : 'chevron-down'} color="quiet" size={20} />}
         >
           <ElevatorBadges verified={scan !== null} outOfService={outOfService} unsafe={unsafe} />
         </Row>

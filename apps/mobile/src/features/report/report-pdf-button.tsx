@@ -1,7 +1,6 @@
 import type { TaskView } from '@emt/client';
 import { languages, type Language } from '@emt/domain';
 import { languageNames } from '@emt/i18n';
-import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
 import { Button, Dialog, Text } from '../../design';
 import { useLanguage, usePdf } from '../../hooks';
@@ -19,7 +18,7 @@ export function ReportPdfButton({ file, sync }: Pick<TaskView, 'file' | 'sync'>)
 
   return (
     <>
-      <Button icon={FileText} label={t('preview.pdf')} busy={pdf.busy} onPress={() => setAsking(true)} />
+      <Button icon="file-text" label={t('preview.pdf')} busy={pdf.busy} onPress={() => setAsking(true)} />
       {asking && (
         <Dialog title={t('preview.pdfLanguage')} onClose={() => setAsking(false)}>
           {sync !== 'sent' && <Text color="quiet">{t('preview.pdfBehind')}</Text>}

@@ -1,6 +1,5 @@
 import type { Result } from '@emt/client';
 import { buildReport, checkReady, isFrozen } from '@emt/domain';
-import Send from 'lucide-react-native/icons/send';
 import { useRef, type ReactNode } from 'react';
 import { Button, Screen } from '../../design';
 import { describeFailure, useAccount, useClient, useCommand, useLanguage } from '../../hooks';
@@ -50,7 +49,7 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactNode {
         editable && (
           <Button
             kind="main"
-            icon={Send}
+            icon="send"
             label={t('preview.submit')}
             busy={busy || (!settled && !refusal)}
             disabledReason={refusal && describeFailure(t, refusal.reason).title}

@@ -1,8 +1,4 @@
 import { buildReport, type Report, type ReportStop, type TaskFile } from '@emt/domain';
-import FilePen from 'lucide-react-native/icons/file-pen';
-import LogIn from 'lucide-react-native/icons/log-in';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Stamp from 'lucide-react-native/icons/stamp';
 import { useMemo, type ReactNode } from 'react';
 import { Badge, Badges, Fact, Plate, Row, Rows, Section, Stack, Text } from '../../design';
 import { useAccount, useLanguage } from '../../hooks';
@@ -33,9 +29,9 @@ function ReportSubject({ report }: ReportProps): ReactNode {
         <Text color="quiet">{client.address}</Text>
         <Badges>
           {approval ? (
-            <Badge icon={Stamp} tone="good" label={t('preview.approved')} />
+            <Badge icon="stamp" tone="good" label={t('preview.approved')} />
           ) : (
-            <Badge icon={FilePen} label={t('preview.draft')} />
+            <Badge icon="file-pen" label={t('preview.draft')} />
           )}
           <Badge label={t(`visitType.${report.visitType}`)} />
         </Badges>
@@ -57,7 +53,11 @@ function ReportSubject({ report }: ReportProps): ReactNode {
 function Stop({ kind, at, position }: ReportStop & { kind: 'arrival' | 'departure' }): ReactNode {
   const { t, format } = useLanguage();
   return (
-    <Row icon={kind === 'arrival' ? LogIn : LogOut} title={t(`preview.${kind}`)} detail={format.dateTime(at)}>
+    <Row
+      icon={kind === 'arrival' ? 'log-in' : 'log-out'}
+      title={t(`preview.${kind}`)}
+      detail={format.dateTime(at)}
+    >
       <Text variant="caption" color="quiet" selectable>
         {position ? format.coordinates(position) : t('preview.noPosition')}
       </Text>

@@ -1,6 +1,5 @@
 import type { Result, TaskView } from '@emt/client';
 import { checkMover, checkReady, filesNotReceived, type StatusDetails } from '@emt/domain';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Button, Inline, showToast, useConfirm } from '../../design';
 import { describeFailure, useClient, useCommand, useLanguage, useLive } from '../../hooks';
@@ -49,7 +48,7 @@ export function Decision({ view: { file, actor }, onNext }: { view: TaskView; on
       <Button
         grow
         kind="main"
-        icon={Check}
+        icon="check"
         label={t(onNext && othersWait ? 'review.approveAndNext' : 'review.approve')}
         busy={busy || !settled}
         disabledReason={refusal && describeFailure(t, refusal.reason).title}

@@ -1,22 +1,16 @@
 import type { Delivery, TaskFile } from '@emt/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import Check from 'lucide-react-native/icons/check';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import Clock from 'lucide-react-native/icons/clock';
-import Eye from 'lucide-react-native/icons/eye';
-import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { Badge, Badges, Banner, Button, Row, Rows, Section, Stack, Text, type BadgeLook } from '../../design';
 import { describeFailure, useClient, useCommand, useLanguage, valueOf } from '../../hooks';
 
 export const deliveryLooks: Record<Delivery['state'], BadgeLook> = {
-  pending: { icon: Clock, tone: 'quiet' },
-  sent: { icon: Check, tone: 'good' },
-  delivered: { icon: CheckCheck, tone: 'good' },
-  read: { icon: Eye, tone: 'good' },
-  failed: { icon: CircleX, tone: 'caution' },
+  pending: { icon: 'clock', tone: 'quiet' },
+  sent: { icon: 'check', tone: 'good' },
+  delivered: { icon: 'check-check', tone: 'good' },
+  read: { icon: 'eye', tone: 'good' },
+  failed: { icon: 'circle-x', tone: 'caution' },
 };
 
 interface DeliveryRowProps {
@@ -49,7 +43,7 @@ function DeliveryRow({ file, delivery, onResent }: DeliveryRowProps): ReactNode 
             </Text>
           )}
           <Button
-            icon={Send}
+            icon="send"
             label={t('delivery.resend')}
             busy={busy}
             onPress={() => run(() => client.online.resendDelivery(id)).then(onResent)}

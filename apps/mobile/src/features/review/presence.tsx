@@ -1,9 +1,4 @@
 import { limits, nameOf, type PositionFlag, type TaskFile, type Visit } from '@emt/domain';
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
-import LogIn from 'lucide-react-native/icons/log-in';
-import LogOut from 'lucide-react-native/icons/log-out';
-import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Badge, Badges, Row, Rows, Section, Text } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -27,7 +22,7 @@ function Stop({ visit, end }: { visit: Visit; end: 'arrive' | 'depart' }): React
 
   return (
     <Row
-      icon={end === 'arrive' ? LogIn : LogOut}
+      icon={end === 'arrive' ? 'log-in' : 'log-out'}
       title={t(`presence.${end}`)}
       detail={at === null ? t('presence.stillThere') : format.dateTime(at)}
     >
@@ -44,9 +39,9 @@ function Stop({ visit, end }: { visit: Visit; end: 'arrive' | 'depart' }): React
       )}
       {at !== null && (
         <Badges>
-          {flags.length === 0 && <Badge icon={MapPinCheck} tone="good" label={t('presence.onSite')} />}
+          {flags.length === 0 && <Badge icon="map-pin-check" tone="good" label={t('presence.onSite')} />}
           {flags.map((flag) => (
-            <Badge key={flag} icon={TriangleAlert} tone="caution" label={reasons[flag]} />
+            <Badge key={flag} icon="triangle-alert" tone="caution" label={reasons[flag]} />
           ))}
         </Badges>
       )}
@@ -60,7 +55,7 @@ function WrongClock({ clockSkewS }: Pick<Visit, 'clockSkewS'>): ReactNode {
   const skew = t(clockSkewS > 0 ? 'presence.clockAhead' : 'presence.clockBehind', { count });
   return (
     <Row
-      icon={ClockAlert}
+      icon="clock-alert"
       tone="caution"
       title={Math.abs(clockSkewS) > limits.clockSkewS ? skew : t('presence.clockChanged')}
     />

@@ -7,7 +7,6 @@ import {
   type StatusDetails,
   type TaskFile,
 } from '@emt/domain';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Banner, Button, Choice, Dialog, FormField, Inline } from '../../design';
@@ -34,7 +33,7 @@ export function ReturnButton({ file, onReturn }: ReturnButtonProps): ReactNode {
 
   return (
     <>
-      <Button grow icon={Undo2} label={t('review.return')} onPress={() => setOpen(true)} />
+      <Button grow icon="undo-2" label={t('review.return')} onPress={() => setOpen(true)} />
       {open && (
         <Dialog
           title={t('review.returnWhy')}

@@ -9,6 +9,7 @@ import { ReportPdfButton } from '../report/report-pdf-button';
 import { ReportWork, useReport } from '../report/report-view';
 import { OnceRead } from '../sync/once-read';
 import { NothingOpen } from '../tasks/nothing-open';
+import { Gradually } from '../visit/pacing';
 import { Decision, type OnNext } from './decision';
 import { Deliveries } from './deliveries';
 import { LateEvidence } from './late-evidence';
@@ -53,12 +54,14 @@ function Evidence({ view, onNext }: { view: TaskView; onNext?: OnNext }): ReactN
     >
       <Standing view={view} />
       {begun && <ReportWork report={report} />}
-      <Presence file={file} />
-      <LateEvidence file={file} />
-      <Site file={file} />
-      <ReportPdfButton file={file} sync={sync} />
-      <StatusHistory file={file} />
-      {actor.supervises && <Deliveries file={file} />}
+      <Gradually>
+        <Presence file={file} />
+        <LateEvidence file={file} />
+        <Site file={file} />
+        <ReportPdfButton file={file} sync={sync} />
+        <StatusHistory file={file} />
+        {actor.supervises && <Deliveries file={file} />}
+      </Gradually>
     </Screen>
   );
 }

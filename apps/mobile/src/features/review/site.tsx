@@ -1,6 +1,4 @@
 import { taskElevators, type TaskFile } from '@emt/domain';
-import History from 'lucide-react-native/icons/history';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { Row, Rows, Section, Text } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -17,13 +15,13 @@ export function Site({ file }: { file: TaskFile }): ReactNode {
   return (
     <Section title={t('review.site')}>
       <Rows>
-        <Row icon={MapPin} title={address || name} detail={contractNo && format.code(contractNo)}>
+        <Row icon="map-pin" title={address || name} detail={contractNo && format.code(contractNo)}>
           {file.notes !== '' && <Text selectable>{file.notes}</Text>}
         </Row>
         {elevators.slice(0, listedAtMost).map(({ id, label }) => (
           <Row
             key={id}
-            icon={History}
+            icon="history"
             title={label}
             detail={t('review.elevator')}
             onPress={() => navigation.navigate('Elevator', { taskId: file.id, elevatorId: id })}

@@ -1,6 +1,5 @@
 import type { TaskView } from '@emt/client';
 import { activeHold, exceptionsOf, isFrozen, subjectOf, timeOnSiteMs } from '@emt/domain';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactNode } from 'react';
 import { Badges, Banner, Row, Rows, Text } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -47,7 +46,7 @@ export function Standing({ view: { file, sync } }: { view: TaskView }): ReactNod
       {hold && (
         <Banner
           tone="caution"
-          icon={CirclePause}
+          icon="circle-pause"
           title={t(`holdReason.${hold.reason}`)}
           detail={`${hold.note}\n${format.dateTime(hold.at)}`.trim()}
         />

@@ -1,5 +1,4 @@
 import { actionOf, nameOf, type TaskFile } from '@emt/domain';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Badge, Badges, Row, Rows, Section, Text } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -16,7 +15,7 @@ export function StatusHistory({ file }: { file: TaskFile }): ReactNode {
           <Row
             key={change.id}
             {...(actionOf(change) === 'return'
-              ? { icon: Undo2, tone: 'caution', title: t('tasks.returned') }
+              ? { icon: 'undo-2', tone: 'caution', title: t('tasks.returned') }
               : { ...statusLooks[change.to], title: t(`status.${change.to}`) })}
             detail={nameOf(file, change.by)}
           >

@@ -1,4 +1,3 @@
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button, EmptyState, LoadingState, Screen } from '../../design';
 import { useLanguage, usePlatform } from '../../hooks';
@@ -47,7 +46,7 @@ export function CameraGate({ title, children }: CameraGateProps): ReactNode {
         </>
       }
     >
-      <EmptyState icon={CameraOff} tone="caution" {...words} />
+      <EmptyState icon="camera-off" tone="caution" {...words} />
     </Screen>
   );
 }

@@ -1,10 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import Flashlight from 'lucide-react-native/icons/flashlight';
-import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Banner, Button, Screen, size, space, useTheme, type Tone } from '../../design';
+import { Banner, Button, filled, Screen, size, space, useTheme, type Tone } from '../../design';
 import { useLanguage, usePlatform, type Wording } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
 import { nextWork, progressOf } from '../visit/progress';
@@ -100,14 +98,14 @@ function Scanning({ onError }: { onError: () => void }): ReactNode {
             onPress={() => navigation.replace('Hold', { taskId: file.id, reason: 'label_damaged' })}
           />
           <Button
-            icon={torch ? FlashlightOff : Flashlight}
+            icon={torch ? 'flashlight-off' : 'flashlight'}
             label={t(torch ? 'scan.torchOff' : 'scan.torchOn')}
             onPress={() => setTorch(!torch)}
           />
         </>
       }
     >
-      <View style={[styles.stage, { backgroundColor: colors.window }]}>
+      <View style={[styles.stage, filled(colors.window)]}>
         {focused && <camera.Scanner torch={torch} onCode={onCode} onError={onError} />}
         <Sights />
         <View style={styles.notice}>

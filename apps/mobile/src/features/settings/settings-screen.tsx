@@ -1,10 +1,3 @@
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import LogOut from 'lucide-react-native/icons/log-out';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import User from 'lucide-react-native/icons/user';
-import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { Button, Indicator, Row, Rows, Screen, Section, Switch, Text, useConfirm } from '../../design';
 import { useAccount, useClient, useCommand, useLanguage, useLiveInView } from '../../hooks';
@@ -41,7 +34,7 @@ function SyncSection(): ReactNode {
     <Section title={t('settings.sync')}>
       <Rows>
         <Row
-          icon={pending > 0 ? CloudUpload : CloudCheck}
+          icon={pending > 0 ? 'cloud-upload' : 'cloud-check'}
           tone={pending > 0 ? 'caution' : 'good'}
           title={t('settings.pending')}
           detail={
@@ -52,12 +45,12 @@ function SyncSection(): ReactNode {
           end={<Indicator value={format.number(pending)} label={t('settings.pending')} />}
         />
         <Row
-          icon={TriangleAlert}
+          icon="triangle-alert"
           title={t('attention.title')}
           onPress={() => navigation.navigate('Attention')}
         />
         <Switch
-          icon={Wifi}
+          icon="wifi"
           label={t('settings.wifiOnly')}
           value={videosOnWifiOnly}
           onChange={(only) => run(() => client.setVideosOnWifiOnly(only))}
@@ -100,7 +93,7 @@ function AccountSection(): ReactNode {
     <Section title={t('settings.account')}>
       <Rows>
         <Row
-          icon={User}
+          icon="user"
           title={employee.name}
           detail={`${t(`role.${employee.role}`)} · ${format.code(employee.employeeCode)}`}
         >
@@ -108,9 +101,9 @@ function AccountSection(): ReactNode {
             {company.name}
           </Text>
         </Row>
-        <Row icon={KeyRound} title={t('password.title')} onPress={() => navigation.navigate('Password')} />
+        <Row icon="key-round" title={t('password.title')} onPress={() => navigation.navigate('Password')} />
       </Rows>
-      <Button icon={LogOut} label={t('signOut.action')} busy={busy} onPress={signOut} />
+      <Button icon="log-out" label={t('signOut.action')} busy={busy} onPress={signOut} />
     </Section>
   );
 }

@@ -1,9 +1,6 @@
 import type { FailureReason } from '@emt/client';
 import { loginRequestSchema } from '@emt/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import LogIn from 'lucide-react-native/icons/log-in';
-import Monitor from 'lucide-react-native/icons/monitor';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, type ScrollView } from 'react-native';
@@ -69,13 +66,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         />
         <Button
           kind="main"
-          icon={LogIn}
+          icon="log-in"
           label={t('signIn.submit')}
           busy={formState.isSubmitting}
           onPress={signIn}
         />
         <Inline>
-          <Icon icon={kind === 'browser' ? Monitor : Smartphone} color="quiet" />
+          <Icon icon={kind === 'browser' ? 'monitor' : 'smartphone'} color="quiet" />
           <Text variant="caption" color="quiet">
             {t(`signIn.binds.${kind}`)}
           </Text>

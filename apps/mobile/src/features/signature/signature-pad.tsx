@@ -1,7 +1,7 @@
 import { limits, signatureBox, type Signature } from '@emt/domain';
 import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { size, useTheme } from '../../design';
+import { edged, filled, size, useTheme } from '../../design';
 import { useLanguage } from '../../hooks';
 import { SignatureInk } from './signature-ink';
 
@@ -59,7 +59,7 @@ export function SignaturePad({ strokes, onChange, onDrawing }: SignaturePadProps
       onResponderMove={(event) => draw(event, extended)}
       onResponderRelease={() => onDrawing(false)}
       onResponderTerminate={() => onDrawing(false)}
-      style={[styles.pad, { backgroundColor: colors.plate, borderColor: colors.quiet }]}
+      style={[styles.pad, filled(colors.plate), edged(colors.quiet)]}
     >
       <SignatureInk strokes={strokes} />
     </View>

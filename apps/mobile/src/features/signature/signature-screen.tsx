@@ -1,6 +1,4 @@
 import { limits, onTime, type Signature } from '@emt/domain';
-import Eraser from 'lucide-react-native/icons/eraser';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Button, FieldError, Screen, size, space, Stack, Text, TextField } from '../../design';
@@ -18,7 +16,7 @@ function Signed({ signature }: { signature: Signature }): ReactNode {
       title={t('signature.title')}
       footer={
         <Button
-          icon={Trash}
+          icon="trash"
           label={t('common.delete')}
           onPress={() => remove(signature.id, t('signature.delete'))}
         />
@@ -76,7 +74,7 @@ export function SignatureScreen(): ReactNode {
           {tried && !signed && <FieldError message={t('signature.missing')} />}
           {isFull(strokes) && <FieldError message={t('signature.full')} />}
         </Stack>
-        {signed && <Button icon={Eraser} label={t('field.clear')} onPress={() => setStrokes([])} />}
+        {signed && <Button icon="eraser" label={t('field.clear')} onPress={() => setStrokes([])} />}
       </ScrollView>
     </Screen>
   );

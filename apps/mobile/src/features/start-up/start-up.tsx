@@ -1,8 +1,7 @@
-import { Component, useEffect, useState, type ReactNode } from 'react';
+import { Component, useEffect, type ReactNode } from 'react';
 import { BlankScreen, ErrorState, LoadingState } from '../../design';
-import { useClient, useLanguage, usePlatform } from '../../hooks';
-
-type Trouble = 'alreadyOpen' | 'unreadable' | 'crashed';
+import { useLanguage, usePlatform } from '../../hooks';
+import type { Launch } from './launch';
 
 class ErrorBoundary extends Component<{ onError: () => void; children: ReactNode }, { failed: boolean }> {
   override state = { failed: false };
@@ -21,34 +20,19 @@ class ErrorBoundary extends Component<{ onError: () => void; children: ReactNode
 }
 
 /** Shows its children once the engine has read its store, and offers another try when that or a screen fails. */
-export function StartUp({ children }: { children: ReactNode }): ReactNode {
-  const client = useClient();
+export function StartUp({ stage, crash, retry, children }: Launch & { children: ReactNode }): ReactNode {
   const platform = usePlatform();
   const { t, language } = useLanguage();
-  const [stage, setStage] = useState<'starting' | 'ready' | Trouble>('starting');
 
   useEffect(() => platform.announceLanguage(language), [platform, language]);
 
-  useEffect(() => {
-    if (stage !== 'starting') return;
-    client.start().then(
-      () => setStage('ready'),
-      (error: unknown) =>
-        setStage(error instanceof Error && error.name === 'AlreadyOpen' ? 'alreadyOpen' : 'unreadable'),
-    );
-  }, [client, stage]);
-
-  if (stage === 'ready') return <ErrorBoundary onError={() => setStage('crashed')}>{children}</ErrorBoundary>;
+  if (stage === 'ready') return <ErrorBoundary onError={crash}>{children}</ErrorBoundary>;
   return (
     <BlankScreen>
-      {stage === 'starting' ? (
+      {stage === 'starting' || stage === 'slow' ? (
         <LoadingState />
       ) : (
-        <ErrorState
-          title={t(`startUp.${stage}`)}
-          detail={t(`startUp.${stage}.remedy`)}
-          onRetry={() => setStage('starting')}
-        />
+        <ErrorState title={t(`startUp.${stage}`)} detail={t(`startUp.${stage}.remedy`)} onRetry={retry} />
       )}
     </BlankScreen>
   );

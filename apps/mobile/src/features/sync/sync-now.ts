@@ -1,4 +1,3 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { Action } from '../../design';
 import { useAccount, useClient, useCommand, useLanguage } from '../../hooks';
 import { useAppNavigation } from '../../navigation/routes';
@@ -12,7 +11,7 @@ export function useSyncNow(): Required<Action> {
   const { run, busy } = useCommand();
   return {
     label: t('sync.now'),
-    icon: RefreshCw,
+    icon: 'refresh-cw',
     busy,
     onPress: () => (expired ? navigation.navigate('SignIn') : run(client.syncNow)),
   };

@@ -1,5 +1,3 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { Strip } from '../../design';
 import { describeFailure, useAccount, useClient, useLanguage, useLiveInView } from '../../hooks';
@@ -20,12 +18,12 @@ export function SyncStrips(): ReactNode {
       {expired && (
         <Strip
           tone="caution"
-          icon={KeyRound}
+          icon="key-round"
           title={t('sync.expired')}
           onPress={() => navigation.navigate('SignIn')}
         />
       )}
-      {offline && !expired && <Strip tone="caution" icon={WifiOff} title={t('sync.offline')} />}
+      {offline && !expired && <Strip tone="caution" icon="wifi-off" title={t('sync.offline')} />}
       {failure && loaded && !offline && !expired && (
         <Strip tone="caution" title={describeFailure(t, failure).title} />
       )}

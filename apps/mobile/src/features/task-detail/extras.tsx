@@ -1,9 +1,4 @@
 import { onTime } from '@emt/domain';
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
-import Package from 'lucide-react-native/icons/package';
-import Signature from 'lucide-react-native/icons/signature';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
 import { Row, Rows, Section } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -28,32 +23,32 @@ export const Extras = memo(function Extras(): ReactNode {
     <Section title={t('visit.ifNeeded')}>
       <Rows>
         <ActionRow
-          icon={TriangleAlert}
+          icon="triangle-alert"
           title={t('findings.raise')}
           disabledReason={barred}
           onPress={() => navigation.navigate('Finding', { taskId })}
         />
         <ActionRow
-          icon={Package}
+          icon="package"
           title={t('parts.title')}
           detail={parts}
           disabledReason={barred}
           onPress={() => navigation.navigate('Parts', { taskId })}
         />
         <ActionRow
-          icon={Signature}
+          icon="signature"
           title={t('signature.title')}
           detail={signer}
           disabledReason={barred}
           onPress={() => navigation.navigate('Signature', { taskId })}
         />
         <Row
-          icon={CirclePause}
+          icon="circle-pause"
           title={t('hold.title')}
           onPress={() => navigation.navigate('Hold', { taskId })}
         />
         <Row
-          icon={ArrowRightLeft}
+          icon="arrow-right-left"
           title={t('changeStatus.title')}
           onPress={() => navigation.navigate('ChangeStatus', { taskId })}
         />

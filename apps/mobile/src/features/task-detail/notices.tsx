@@ -1,8 +1,5 @@
 import type { TaskView } from '@emt/client';
 import { actionOf, activeHold, checkAssignee, nameOf } from '@emt/domain';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps, ReactNode } from 'react';
 import { Banner } from '../../design';
 import { describeFailure, useLanguage, type Wording } from '../../hooks';
@@ -21,7 +18,7 @@ function standingOf({ file, actor, sync }: TaskView, { t }: Wording): ComponentP
     return sync === 'saved'
       ? {
           tone: 'caution',
-          icon: CloudUpload,
+          icon: 'cloud-upload',
           title: t('visit.submitted'),
           detail: t('visit.submittedUnsent'),
         }
@@ -29,7 +26,7 @@ function standingOf({ file, actor, sync }: TaskView, { t }: Wording): ComponentP
   if (!change || actionOf(change) !== 'return') return null;
   return {
     tone: 'caution',
-    icon: Undo2,
+    icon: 'undo-2',
     title: t('visit.returned', { name: nameOf(file, change.by) }),
     detail: lines(change.returnReason && t(`returnReason.${change.returnReason}`), change.note),
   };
@@ -51,7 +48,7 @@ export function Notices({ steps }: { steps: Steps }): ReactNode {
       {hold && (
         <Banner
           tone="caution"
-          icon={CirclePause}
+          icon="circle-pause"
           title={t('hold.title')}
           detail={lines(t(`holdReason.${hold.reason}`), hold.note)}
           action={resumes ? steps.next : undefined}

@@ -1,6 +1,4 @@
 import type { Point } from '@emt/domain';
-import Navigation from 'lucide-react-native/icons/navigation';
-import Phone from 'lucide-react-native/icons/phone';
 import { memo, type ReactNode } from 'react';
 import { Badges, Button, Fact, Inline, Plate, Section, showToast, Stack, Text } from '../../design';
 import { useLanguage, usePlatform } from '../../hooks';
@@ -39,12 +37,12 @@ export const Site = memo(function Site(): ReactNode {
       <Inline wrap>
         <Button
           grow
-          icon={Navigation}
+          icon="navigation"
           label={t('visit.navigate')}
           onPress={() => open(directionsTo(client))}
         />
         {whatsappNumber !== null && (
-          <Button grow icon={Phone} label={t('visit.call')} onPress={() => open(`tel:${whatsappNumber}`)} />
+          <Button grow icon="phone" label={t('visit.call')} onPress={() => open(`tel:${whatsappNumber}`)} />
         )}
       </Inline>
     </Plate>

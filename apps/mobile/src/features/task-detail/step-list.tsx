@@ -1,5 +1,4 @@
 import { activeHold, isFrozen, latestVisit, onTime, type TaskFile, type WorkPhase } from '@emt/domain';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, CallButton, Plate, Row, Section, useConfirm, type StepState } from '../../design';
@@ -110,7 +109,7 @@ export function StepList({ steps }: { steps: Steps }): ReactNode {
                 />
               ),
               children: warnings?.map((label) => (
-                <Badge key={label} icon={TriangleAlert} tone="caution" label={label} />
+                <Badge key={label} icon="triangle-alert" tone="caution" label={label} />
               )),
             };
             if (isSpent(stop)) return <Row key={kind} {...row} />;

@@ -1,16 +1,13 @@
 import { activeHold } from '@emt/domain';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
-import { Button, IconButton, Screen } from '../../design';
+import { Button, IconButton, Screen, type Action } from '../../design';
 import { useLanguage } from '../../hooks';
 import type { ScreenProps } from '../../navigation/routes';
 import { ElevatorSummary } from '../elevator/elevator-rows';
 import { EmergencyPanel } from '../emergency/emergency-panel';
 import { SyncStrips } from '../sync/sync-strips';
-import { useGradually } from '../visit/pacing';
+import { Gradually } from '../visit/pacing';
 import { leadingStep } from '../visit/progress';
 import { useSteps } from '../visit/steps';
 import { useEditable, useTaskId, useTaskValue } from '../visit/task-scope';
@@ -21,17 +18,15 @@ import { ClientFacts, Site } from './site';
 import { StepList } from './step-list';
 import { WorkNote } from './work-note';
 
-/** These lie below the first screenful, so they are drawn one to a frame. */
 const BelowSteps = memo(function BelowSteps(): ReactNode {
   const editable = useEditable();
-  const frame = useGradually(5, 1);
   return (
-    <>
-      {frame > 1 && <ElevatorSummary />}
-      {frame > 2 && <WorkNote />}
-      {frame > 3 && editable && <Extras />}
-      {frame > 4 && <ClientFacts />}
-    </>
+    <Gradually>
+      <ElevatorSummary />
+      <WorkNote />
+      {editable && <Extras />}
+      <ClientFacts />
+    </Gradually>
   );
 });
 
@@ -51,9 +46,9 @@ export function TaskDetail({ onSwitch, top }: TaskDetailProps): ReactNode {
     scheduledAt,
     visitType,
   }));
-  const onward = firstOpenId !== undefined && {
+  const onward: Action | false = firstOpenId !== undefined && {
     label: t('visit.next'),
-    icon: ArrowRight,
+    icon: 'arrow-right',
     onPress: () => onSwitch(firstOpenId),
   };
   const lead = useTaskValue(({ file }) => leadingStep(file));
@@ -74,14 +69,14 @@ export function TaskDetail({ onSwitch, top }: TaskDetailProps): ReactNode {
         (previousId ?? nextId) !== undefined && (
           <>
             <IconButton
-              icon={ChevronUp}
+              icon="chevron-up"
               color="indicator"
               label={t('visit.previous')}
               disabled={!previousId}
               onPress={() => previousId && onSwitch(previousId)}
             />
             <IconButton
-              icon={ChevronDown}
+              icon="chevron-down"
               color="indicator"
               label={t('visit.next')}
               disabled={!nextId}

@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { BlankScreen, EmptyState } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -8,7 +7,7 @@ export function NothingOpen(): ReactNode {
   const { t } = useLanguage();
   return (
     <BlankScreen>
-      <EmptyState icon={FileText} tone="quiet" title={t('tasks.choose')} />
+      <EmptyState icon="file-text" tone="quiet" title={t('tasks.choose')} />
     </BlankScreen>
   );
 }

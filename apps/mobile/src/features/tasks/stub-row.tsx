@@ -1,7 +1,4 @@
 import type { TaskStub } from '@emt/client';
-import Ban from 'lucide-react-native/icons/ban';
-import UserX from 'lucide-react-native/icons/user-x';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Badge, IconButton, Row } from '../../design';
 import { useClient, useCommand, useLanguage } from '../../hooks';
@@ -17,14 +14,14 @@ export function StubRow({ taskId, clientName, reason }: TaskStub): ReactNode {
       detail={t('stub.detail')}
       end={
         <IconButton
-          icon={X}
+          icon="x"
           color="quiet"
           label={t('common.dismiss')}
           onPress={() => run(() => client.dismissStub(taskId))}
         />
       }
     >
-      <Badge tone="caution" icon={reason === 'cancelled' ? Ban : UserX} label={t(`stub.${reason}`)} />
+      <Badge tone="caution" icon={reason === 'cancelled' ? 'ban' : 'user-x'} label={t(`stub.${reason}`)} />
     </Row>
   );
 }

@@ -7,40 +7,27 @@ import {
   type TaskStatus,
   type VisitType,
 } from '@emt/domain';
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
-import CirclePlay from 'lucide-react-native/icons/circle-play';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Siren from 'lucide-react-native/icons/siren';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { Badge, type BadgeLook } from '../../design';
 import { useLanguage } from '../../hooks';
 
 const visitTypeLooks: Record<VisitType, BadgeLook> = {
-  routine: { icon: Wrench, tone: 'quiet' },
-  inspection: { icon: ClipboardCheck, tone: 'quiet' },
-  emergency: { icon: Siren, tone: 'danger' },
+  routine: { icon: 'wrench', tone: 'quiet' },
+  inspection: { icon: 'clipboard-check', tone: 'quiet' },
+  emergency: { icon: 'siren', tone: 'danger' },
 };
 
 export const statusLooks: Record<TaskStatus, BadgeLook> = {
-  assigned: { icon: CircleDashed, tone: 'quiet' },
-  in_progress: { icon: CirclePlay, tone: 'brand' },
-  awaiting_approval: { icon: Hourglass, tone: 'caution' },
-  completed: { icon: CircleCheck, tone: 'good' },
+  assigned: { icon: 'circle-dashed', tone: 'quiet' },
+  in_progress: { icon: 'circle-play', tone: 'brand' },
+  awaiting_approval: { icon: 'hourglass', tone: 'caution' },
+  completed: { icon: 'circle-check', tone: 'good' },
 };
 
 const syncLooks: Record<TaskView['sync'], BadgeLook> = {
-  sent: { icon: CloudCheck, tone: 'quiet' },
-  saved: { icon: CloudUpload, tone: 'caution' },
-  refused: { icon: CloudAlert, tone: 'danger' },
+  sent: { icon: 'cloud-check', tone: 'quiet' },
+  saved: { icon: 'cloud-upload', tone: 'caution' },
+  refused: { icon: 'cloud-alert', tone: 'danger' },
 };
 
 export function VisitTypeBadge({ visitType }: { visitType: VisitType }): ReactNode {
@@ -66,11 +53,11 @@ export function ConditionBadges({ file }: { file: TaskFile }): ReactNode {
   return (
     <>
       {awaitsAcknowledgement(file) && (
-        <Badge icon={BellRing} tone="danger" label={t('tasks.unacknowledged')} />
+        <Badge icon="bell-ring" tone="danger" label={t('tasks.unacknowledged')} />
       )}
-      {hold && <Badge icon={CirclePause} tone="caution" label={t(`holdReason.${hold.reason}`)} />}
+      {hold && <Badge icon="circle-pause" tone="caution" label={t(`holdReason.${hold.reason}`)} />}
       {lastChange && actionOf(lastChange) === 'return' && (
-        <Badge icon={Undo2} tone="caution" label={t('tasks.returned')} />
+        <Badge icon="undo-2" tone="caution" label={t('tasks.returned')} />
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { nameOf } from '@emt/domain';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badges, Indicator, Inline, space, Text, Touchable, useTheme } from '../../design';
+import { Badges, filled, Indicator, Inline, space, Text, Touchable, useTheme } from '../../design';
 import { useClient, useLanguage, useLiveInView, useToday } from '../../hooks';
 import { ConditionBadges, StatusBadge, SyncBadge, VisitTypeBadge } from './task-badges';
 import { isOwn } from './task-files';
@@ -33,7 +33,7 @@ export const TaskRow = memo(function TaskRow({
     <Touchable
       onPress={() => onOpen(taskId)}
       aria-current={selected}
-      style={[styles.row, selected && { backgroundColor: colors.wash.brand }]}
+      style={[styles.row, selected && filled(colors.wash.brand)]}
     >
       <Inline style={styles.line}>
         <Text strong style={styles.words}>

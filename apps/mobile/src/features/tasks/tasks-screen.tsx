@@ -1,11 +1,5 @@
 import type { TaskStub } from '@emt/client';
 import { agendaOf, searchKey, type TaskFile } from '@emt/domain';
-import Archive from 'lucide-react-native/icons/archive';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Search from 'lucide-react-native/icons/search';
-import Users from 'lucide-react-native/icons/users';
-import X from 'lucide-react-native/icons/x';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import {
   EmptyState,
@@ -18,6 +12,7 @@ import {
   Segments,
   Split,
   useIsWide,
+  type Action,
   type ListSection,
 } from '../../design';
 import { useAccount, useClient, useLanguage, useLive, useToday } from '../../hooks';
@@ -105,14 +100,14 @@ export function TasksScreen(): ReactNode {
           <>
             {typed === null ? (
               <IconButton
-                icon={Search}
+                icon="search"
                 color="indicator"
                 label={t('search.open')}
                 onPress={() => setTyped('')}
               />
             ) : (
               <IconButton
-                icon={X}
+                icon="x"
                 color="indicator"
                 label={t('search.close')}
                 onPress={() => setTyped(null)}
@@ -147,7 +142,7 @@ export function TasksScreen(): ReactNode {
             segment === 'completed' && (
               <Rows>
                 <Row
-                  icon={Archive}
+                  icon="archive"
                   title={t('archive.title')}
                   detail={t('archive.detail')}
                   onPress={() => navigation.navigate('Archive', { query })}
@@ -168,19 +163,19 @@ function NoTasks({ segment }: { segment: Segment }): ReactNode {
   if (segment === 'completed')
     return (
       <EmptyState
-        icon={CircleCheck}
+        icon="circle-check"
         title={t('tasks.noneCompleted')}
         detail={t('tasks.noneCompletedDetail')}
       />
     );
-  const seeTeam = {
+  const seeTeam: Action = {
     label: t('tasks.seeTeam'),
-    icon: Users,
+    icon: 'users',
     onPress: () => navigation.navigate('Tabs', { screen: 'Team' }),
   };
   return (
     <EmptyState
-      icon={CalendarCheck}
+      icon="calendar-check"
       title={t('tasks.none')}
       detail={t('tasks.noneDetail')}
       action={role === 'supervisor' ? seeTeam : undefined}

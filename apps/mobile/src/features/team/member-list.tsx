@@ -1,11 +1,8 @@
 import type { TaskFile } from '@emt/domain';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import User from 'lucide-react-native/icons/user';
-import Users from 'lucide-react-native/icons/users';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import {
   EmptyState,
+  filled,
   Icon,
   List,
   ProgressBar,
@@ -34,12 +31,12 @@ function MemberRow({
   const { t } = useLanguage();
   const { colors } = useTheme();
   return (
-    <Touchable aria-expanded={open} onPress={onPress} style={open && { backgroundColor: colors.wash.quiet }}>
+    <Touchable aria-expanded={open} onPress={onPress} style={open && filled(colors.wash.quiet)}>
       <Row
-        icon={User}
+        icon="user"
         title={name}
         detail={total === 0 ? t('team.noWork') : t('team.progress', { done, total })}
-        end={<Icon icon={open ? ChevronUp : ChevronDown} color="quiet" />}
+        end={<Icon icon={open ? 'chevron-up' : 'chevron-down'} color="quiet" />}
       >
         {total > 0 && (
           <ProgressBar value={done / total} tone={done === total ? 'good' : 'brand'} label={name} />
@@ -85,7 +82,7 @@ export function MemberList({ files, renderTask }: TeamListProps): ReactNode {
           query ? (
             <NoMatches />
           ) : (
-            <EmptyState icon={Users} title={t('team.none')} detail={t('tasks.noneDetail')} />
+            <EmptyState icon="users" title={t('team.none')} detail={t('tasks.noneDetail')} />
           )
         }
       />

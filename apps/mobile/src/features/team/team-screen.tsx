@@ -1,4 +1,3 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { HeaderButton, Screen, Segments, Split, useIsWide } from '../../design';
 import { useLanguage } from '../../hooks';
@@ -31,7 +30,7 @@ export function TeamScreen(): ReactNode {
         scroll={false}
         actions={
           <HeaderButton
-            icon={Smartphone}
+            icon="smartphone"
             label={t('devices.title')}
             onPress={() => navigation.navigate('Devices')}
           />

@@ -1,4 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ComponentProps, ReactNode } from 'react';
 import { Icon, Row, Touchable } from '../../design';
 
@@ -12,7 +11,7 @@ export function ActionRow({ disabledReason, onPress, ...row }: ActionRowProps): 
   if (!disabledReason) return <Row {...row} onPress={onPress} />;
   return (
     <Touchable disabled onPress={onPress}>
-      <Row {...row} detail={disabledReason} end={<Icon icon={Lock} color="quiet" size={16} />} />
+      <Row {...row} detail={disabledReason} end={<Icon icon="lock" color="quiet" size={16} />} />
     </Touchable>
   );
 }

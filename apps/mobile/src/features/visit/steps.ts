@@ -1,29 +1,21 @@
 import { StackActions, useRoute } from '@react-navigation/native';
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import Camera from 'lucide-react-native/icons/camera';
-import FileText from 'lucide-react-native/icons/file-text';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import LogIn from 'lucide-react-native/icons/log-in';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Play from 'lucide-react-native/icons/play';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import type { Action, Glyph } from '../../design';
 import { useClient, useCommand, useLanguage } from '../../hooks';
 import { useAppNavigation, type VisitRoutes } from '../../navigation/routes';
 import { usePresence } from './presence';
 import { nextStep, soleElevatorId, type Step } from './progress';
-import { useTaskId, useTaskValue } from './task-scope';
+import { useTaskId, useTrailingValue } from './task-scope';
 
 export const stepIcons: Record<Step['kind'], Glyph> = {
-  acknowledge: BellRing,
-  check_in: LogIn,
-  start: Play,
-  scan: QrCode,
-  before: Camera,
-  checklist: ListChecks,
-  after: Camera,
-  check_out: LogOut,
-  report: FileText,
+  acknowledge: 'bell-ring',
+  check_in: 'log-in',
+  start: 'play',
+  scan: 'qr-code',
+  before: 'camera',
+  checklist: 'list-checks',
+  after: 'camera',
+  check_out: 'log-out',
+  report: 'file-text',
 };
 
 const stepScreens: readonly string[] = ['Scan', 'Checklist', 'Media'] satisfies (keyof VisitRoutes)[];
@@ -58,8 +50,8 @@ export function useSteps(): Steps {
   const open = useOpenStep();
   const move = usePresence();
   const [saving, locating] = [useCommand(), useCommand()];
-  const next = useTaskValue(({ file }) => nextStep(file));
-  const soleId = useTaskValue(({ file }) => soleElevatorId(file));
+  const next = useTrailingValue(({ file }) => nextStep(file));
+  const soleId = useTrailingValue(({ file }) => soleElevatorId(file));
 
   async function take(step: Step): Promise<void> {
     switch (step.kind) {

@@ -1,7 +1,6 @@
 import type { Live, TaskView } from '@emt/client';
 import { checkEditable, latestVisit } from '@emt/domain';
 import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
-import Ban from 'lucide-react-native/icons/ban';
 import {
   createContext,
   useDeferredValue,
@@ -16,8 +15,16 @@ import { whileFocused } from '../../hooks/in-view';
 import { useProvided } from '../../hooks/services';
 import { useAppNavigation } from '../../navigation/routes';
 import { OnceRead } from '../sync/once-read';
+import { afterPaint } from './pacing';
 
-const TaskContext = createContext<{ taskId: string; view: Live<TaskView>; onPhone: boolean } | null>(null);
+interface Scope {
+  taskId: string;
+  onPhone: boolean;
+  view: Live<TaskView>;
+  trailingView: Live<TaskView>;
+}
+
+const TaskContext = createContext<Scope | null>(null);
 
 /** A task that leaves the phone stays as it was until its screen has made way. */
 function lastKnown(live: Live<TaskView | undefined>, first: TaskView): Live<TaskView> {
@@ -41,7 +48,9 @@ export function TaskScope({ taskId, children }: { taskId: string; children: Reac
   const fetched = stub ? undefined : read.data;
   const scope = useMemo(() => {
     const first = live.get() ?? fetched;
-    return first && { taskId, onPhone, view: whileFocused(lastKnown(live, first), navigation) };
+    if (!first) return undefined;
+    const view = whileFocused(lastKnown(live, first), navigation);
+    return { taskId, onPhone, view, trailingView: afterPaint(view) };
   }, [taskId, onPhone, live, fetched, navigation]);
 
   // The tap is answered with an empty frame, and the screen is drawn into it in slices that hold nothing up.
@@ -58,7 +67,7 @@ export function TaskScope({ taskId, children }: { taskId: string; children: Reac
     <Screen title={stub?.clientName ?? t('visit.task')}>
       {stub ? (
         <EmptyState
-          icon={Ban}
+          icon="ban"
           tone="caution"
           title={describeFailure(t, stub.reason).title}
           detail={t('stub.detail')}
@@ -86,11 +95,19 @@ function createSelector<Value>(): (view: TaskView, select: Select<Value>) => Val
   };
 }
 
-/** Draws its component again only when the selected data differs, though a sync renews every object in the file. */
-export function useTaskValue<Value>(select: Select<Value>): Value {
-  const { view } = useProvided(TaskContext);
+function useSelected<Value>(view: Live<TaskView>, select: Select<Value>): Value {
   const [selector] = useState(createSelector<Value>);
   return useSyncExternalStore(view.subscribe, () => selector(view.get(), select));
+}
+
+/** Draws its component again only when the selected data differs, though a sync renews every object in the file. */
+export function useTaskValue<Value>(select: Select<Value>): Value {
+  return useSelected(useProvided(TaskContext).view, select);
+}
+
+/** The same a frame later, for whatever a tap need not wait for: a count, the next step, what seldom changes. */
+export function useTrailingValue<Value>(select: Select<Value>): Value {
+  return useSelected(useProvided(TaskContext).trailingView, select);
 }
 
 export function useEditable(): boolean {

@@ -13,6 +13,7 @@ import type { OpenCamera } from './live-picture';
 import { locator } from './locator';
 import { createMediaViews } from './media-views';
 import { createNotifications } from './notifications';
+import './page.css';
 import { createStorage } from './storage';
 
 /** Where the app meets the world outside the browser. */
@@ -53,7 +54,7 @@ export function createBrowserAdapters({
     },
     platform: {
       kind: 'browser',
-      language: deviceLanguage(),
+      language: deviceLanguage,
       fontFamily,
       locator,
       camera: createCamera(openCamera),

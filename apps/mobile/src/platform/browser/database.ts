@@ -5,18 +5,13 @@ import { createTabLock } from './tab-lock';
 
 /**
  * In a browser SQLite has room for six files, and every write needs one of them for its journal. A new database that
- * has taken the last is given up again, or nobody's work could be saved any more.
+ * has taken the last cannot be written and is closed. It is then given up, or nobody's work could be saved any more.
  */
-async function leaveRoomForJournal(name: string, database: Database): Promise<void> {
-  const [size] = await database.all<{ page_count: number }>('PRAGMA page_count');
-  if (size?.page_count !== 0) return;
-  try {
-    await database.exec('PRAGMA user_version = 0');
-  } catch (error) {
-    await database.close();
-    await deleteDatabaseAsync(name);
-    throw error;
-  }
+async function closeAndDropIfEmpty(name: string, database: Database): Promise<void> {
+  const [size] = await database
+    .all<{ page_count: number }>('PRAGMA page_count')
+    .finally(() => database.close());
+  if (size?.page_count === 0) await deleteDatabaseAsync(name);
 }
 
 export function createDatabases(): Pick<Ports, 'openDatabase' | 'deleteDatabase'> {
@@ -25,8 +20,7 @@ export function createDatabases(): Pick<Ports, 'openDatabase' | 'deleteDatabase'
     async openDatabase(name) {
       await holdTabLock();
       const database = await openSqlite(name);
-      await leaveRoomForJournal(name, database);
-      return database;
+      return { ...database, close: () => closeAndDropIfEmpty(name, database) };
     },
     deleteDatabase: (name) => deleteDatabaseAsync(name),
   };

@@ -10,6 +10,7 @@ import malayalamRanges from '@fontsource/noto-sans-malayalam/unicode.json';
 import latinRegular from '@fontsource/noto-sans/files/noto-sans-latin-400-normal.woff2';
 import latinSemibold from '@fontsource/noto-sans/files/noto-sans-latin-600-normal.woff2';
 import latinRanges from '@fontsource/noto-sans/unicode.json';
+import glyphs from '../../../assets/glyphs/lucide.woff2';
 
 const family = 'Noto Sans';
 
@@ -23,11 +24,15 @@ const scripts = [
   { unicodeRange: latinRanges.latin, files: { 400: latinRegular, 600: latinSemibold } },
 ];
 
-/** Declares one family for all four scripts. The browser fetches a file only when text in its range is shown. */
+/** Declares the icons, and one family for all four scripts. A file is fetched only when text in its range is shown. */
 export function registerFonts(): void {
+  document.fonts.add(new FontFace('lucide', `url("${glyphs}")`, { display: 'block' }));
   for (const { unicodeRange, files } of scripts) {
     for (const [weight, url] of Object.entries(files)) {
       document.fonts.add(new FontFace(family, `url("${url}")`, { weight, unicodeRange, display: 'swap' }));
     }
   }
+  // Every language needs these, and without them the first screen is laid out in a system font and then again.
+  const always = ['1em lucide', `400 1em "${family}"`, `600 1em "${family}"`];
+  void Promise.allSettled(always.map((font) => document.fonts.load(font, 'a')));
 }

@@ -3,7 +3,6 @@ import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import type { MapProps, MapRegion } from '../platform';
 import { fontFamily } from './fonts';
-import './leaflet-map.css';
 import { LeafletMarker, type OpenMap } from './leaflet-marker';
 
 const focusPaddingPx = 64;
@@ -48,11 +47,12 @@ export function LeafletMap({ markers, focus, onMoved, tiles, dark }: MapProps): 
         maxZoom: 19,
       });
       created.attributionControl.setPrefix(false);
-      created.on('moveend', () => moved(regionOf(created))).fitWorld();
+      created.fitWorld().on('moveend', () => moved(regionOf(created)));
       map = created;
       setOpen({ leaflet, map });
     };
-    const sizes = new ResizeObserver(() => void import('leaflet').then(fit));
+    const loading = import('leaflet');
+    const sizes = new ResizeObserver(() => void loading.then(fit));
     sizes.observe(container);
 
     return () => {

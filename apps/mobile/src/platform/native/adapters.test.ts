@@ -30,5 +30,5 @@ test('there is a map only on a system whose key the build was given', () => {
 });
 
 test('the language is the first of the person’s own that the app speaks', () => {
-  expect(builtWith([]).platform.language).toBe('ml');
+  expect(builtWith([]).platform.language()).toBe('ml');
 });

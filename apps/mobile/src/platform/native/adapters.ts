@@ -45,7 +45,7 @@ export function createNativeAdapters(): { ports: Omit<Ports, 'reportFault'>; pla
     },
     platform: {
       kind: 'phone',
-      language: deviceLanguage(),
+      language: deviceLanguage,
       fontFamily: undefined,
       locator,
       camera: { requestPermission: requestCamera, Scanner, capture: { launch: capture } },

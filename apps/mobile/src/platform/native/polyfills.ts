@@ -1,4 +1,4 @@
-// Hermes has no Intl.PluralRules, and without it i18next silently picks the wrong Arabic plurals.
+// Hermes has no Intl.PluralRules, which picks the form of every counted message.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/ar.js';
 import '@formatjs/intl-pluralrules/locale-data/bn.js';

@@ -2,7 +2,7 @@ import type { Database, SqlValue } from '@emt/client';
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 /** Enough for a tap's rows. Longer statements come in too many lengths to be worth keeping. */
-const keptUpToParams = 6;
+const keptUpToParams = 8;
 
 /** The one SQLite adapter, so that browser tests run the SQL that phones run. */
 export async function openSqlite(name: string, directory?: string): Promise<Database> {

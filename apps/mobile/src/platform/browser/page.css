@@ -1,3 +1,16 @@
+[data-touchable] {
+  touch-action: manipulation;
+  user-select: none;
+}
+
+[data-touchable]:not([aria-disabled]) {
+  cursor: pointer;
+}
+
+[data-touchable]:not([aria-disabled]):active {
+  opacity: 0.65;
+}
+
 /* Isolated, or Leaflet's own stacking would cover the screen's buttons. */
 .site-map {
   position: absolute;
