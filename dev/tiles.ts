@@ -1,4 +1,5 @@
 import { createServer } from 'node:http';
+import sharp from 'sharp';
 import { listen, type Listening } from './listen';
 import { drawTile } from './pictures/tile';
 
@@ -6,7 +7,14 @@ import { drawTile } from './pictures/tile';
 export async function startTiles(): Promise<Listening> {
   const server = createServer(({ url = '' }, response) => {
     const [x = 0, y = 0] = url.split('/').slice(-2).map(Number);
-    response.writeHead(200, { 'content-type': 'image/svg+xml' }).end(drawTile(x, y));
+    // A real service sends pixels, which cost a browser far less than a drawing does.
+    sharp(Buffer.from(drawTile(x, y)))
+      .png()
+      .toBuffer()
+      .then(
+        (tile) => response.writeHead(200, { 'content-type': 'image/png' }).end(tile),
+        () => response.writeHead(404).end(),
+      );
   });
   const { url, stop } = await listen(server);
   return { url: `${url}/{z}/{x}/{y}`, stop };
