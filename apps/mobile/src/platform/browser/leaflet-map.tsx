@@ -2,10 +2,10 @@ import type * as Leaflet from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import type { MapProps, MapRegion } from '../platform';
+import { mapPadding } from '../shared/map-padding';
 import { fontFamily } from './fonts';
 import { LeafletMarker, type OpenMap } from './leaflet-marker';
 
-const focusPaddingPx = 64;
 /** Close enough to read street names. The map goes no closer by itself. */
 const streetZoom = 16;
 
@@ -66,7 +66,11 @@ export function LeafletMap({ markers, focus, onMoved, tiles, dark }: MapProps): 
     if (!open || focus.length === 0) return;
     open.map.fitBounds(
       focus.map(({ lat, lng }) => [lat, lng]),
-      { padding: [focusPaddingPx, focusPaddingPx], maxZoom: streetZoom },
+      {
+        paddingTopLeft: [mapPadding.left, mapPadding.top],
+        paddingBottomRight: [mapPadding.right, mapPadding.bottom],
+        maxZoom: streetZoom,
+      },
     );
   }, [open, focus]);
 

@@ -3,9 +3,9 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
 import type { MapProps } from '../platform';
+import { mapPadding } from '../shared/map-padding';
 import { anchorOf, MarkerShape } from '../shared/marker-shape';
 
-const edgePadding = { top: 64, right: 64, bottom: 64, left: 64 };
 /** In a right-to-left layout the pins would point sideways. */
 const unmirrored = { direction: 'ltr' } as const;
 const worldWidthAtZoom0 = 256;
@@ -24,7 +24,7 @@ export function GoogleMap({ markers, focus, onMoved, dark }: MapProps): ReactEle
 
   useEffect(() => {
     if (laidOut && focus.length > 0) {
-      mapRef.current?.fitToCoordinates(focus.flatMap(cornersAround), { edgePadding });
+      mapRef.current?.fitToCoordinates(focus.flatMap(cornersAround), { edgePadding: mapPadding });
     }
   }, [laidOut, focus]);
 
