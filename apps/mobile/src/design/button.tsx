@@ -21,6 +21,8 @@ interface ButtonProps extends Action {
   tone?: 'brand' | 'danger';
   /** Disables the button, and is shown under it. There is no way to disable one without saying why. */
   disabledReason?: string | null;
+  /** Takes no press for the moment, without looking any different. */
+  unready?: boolean;
   /** Shares a line with its siblings. */
   grow?: boolean;
 }
@@ -33,6 +35,7 @@ export function Button({
   kind = 'outline',
   tone = 'brand',
   disabledReason,
+  unready = false,
   grow,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -49,7 +52,7 @@ export function Button({
     <Stack gap="xs" style={[styles.frame, grow && styles.grow]}>
       <Touchable
         onPress={onPress}
-        disabled={disabled || busy}
+        disabled={disabled || busy || unready}
         aria-busy={busy}
         accessibilityHint={disabledReason ?? undefined}
         style={[styles.button, surface]}

@@ -86,6 +86,10 @@ export function useShowFailure(): (failure: Pick<Failure, 'reason'>) => void {
   );
 }
 
+/** The sign-in screen that follows says so itself. */
+const signsOut = ({ reason }: Failure): boolean =>
+  reason === 'device_blocked' || reason === 'session_revoked';
+
 export interface Command {
   /** Resolves with whether it worked. A failure is shown as a toast, and a second tap meanwhile does nothing. */
   run: (command: () => Promise<Result<unknown>>) => Promise<boolean>;
@@ -107,7 +111,7 @@ export function useCommand(): Command {
         running.current = false;
         setBusy(false);
       });
-      if (!result.ok) showFailure(result);
+      if (!result.ok && !signsOut(result)) showFailure(result);
       return result.ok;
     },
     [showFailure],

@@ -51,7 +51,8 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactNode {
             kind="main"
             icon="send"
             label={t('preview.submit')}
-            busy={busy || (!settled && !refusal)}
+            busy={busy}
+            unready={!settled}
             disabledReason={refusal && describeFailure(t, refusal.reason).title}
             onPress={() => run(submit)}
           />

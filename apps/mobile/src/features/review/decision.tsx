@@ -50,7 +50,8 @@ export function Decision({ view: { file, actor }, onNext }: { view: TaskView; on
         kind="main"
         icon="check"
         label={t(onNext && othersWait ? 'review.approveAndNext' : 'review.approve')}
-        busy={busy || !settled}
+        busy={busy}
+        unready={!settled}
         disabledReason={refusal && describeFailure(t, refusal.reason).title}
         onPress={approve}
       />
