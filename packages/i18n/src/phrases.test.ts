@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createFormat, createTranslator, durationText, rangeText } from '.';
+import { createFormat, createTranslator, durationText, momentsOf, rangeText } from '.';
 
 const voiceOf = (language) => ({
   language,
@@ -24,4 +24,16 @@ test.each([
   [[], null],
 ])('the range %j reads %s', (bounds, text) => {
   expect(rangeText({ unit: 'mm' }, bounds, voiceOf('en'))).toBe(text);
+});
+
+test("an emergency's moments say how long after the report they came", () => {
+  const [reportedAt, acknowledgedAt, arrivedAt] = ['00:10', '00:50', '12:00'].map(
+    (time) => `2027-03-01T09:${time}Z`,
+  );
+  const times = { reportedAt, acknowledgedAt, arrivedAt, releasedAt: null, restoredAt: null };
+  expect(momentsOf(times, voiceOf('en')).map(({ after }) => after)).toEqual([
+    null,
+    'within a minute',
+    'after 12 minutes',
+  ]);
 });

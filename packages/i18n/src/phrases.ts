@@ -67,10 +67,14 @@ export function momentsOf(
   voice: Voice,
 ): { label: string; at: string; after: string | null }[] {
   const { t } = voice;
+  function delayOf(at: string): string | null {
+    if (minuteOf(at) === minuteOf(times.reportedAt)) return t('emergency.withinMinute');
+    const duration = durationText(times.reportedAt, at, voice);
+    return duration && t('emergency.after', { duration });
+  }
   return moments.flatMap((moment) => {
     const at = times[moment];
     if (at === null) return [];
-    const duration = moment === 'reportedAt' ? null : durationText(times.reportedAt, at, voice);
-    return { label: t(`moment.${moment}`), at, after: duration && t('emergency.after', { duration }) };
+    return { label: t(`moment.${moment}`), at, after: moment === 'reportedAt' ? null : delayOf(at) };
   });
 }

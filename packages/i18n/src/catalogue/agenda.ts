@@ -65,7 +65,7 @@ export const agenda = {
   'stub.reassigned': { en: 'Reassigned', ar: 'أُعيد إسنادها', bn: 'অন্যকে দেওয়া হয়েছে', ml: 'മറ്റൊരാൾക്ക് നൽകി' },
   'stub.cancelled': { en: 'Cancelled', ar: 'ملغاة', bn: 'বাতিল', ml: 'റദ്ദാക്കി' },
   'stub.detail': {
-    en: 'What you recorded still goes to the office.',
+    en: 'Anything you recorded still goes to the office.',
     ar: 'ما سجّلته يصل إلى المكتب مع ذلك.',
     bn: 'আপনি যা রেকর্ড করেছেন তা তবুও অফিসে যাবে।',
     ml: 'രേഖപ്പെടുത്തിയതെല്ലാം ഓഫീസിൽ എത്തും.',

@@ -239,6 +239,12 @@ export const trade = {
     bn: '{{duration}} পরে',
     ml: '{{duration}} കഴിഞ്ഞ്',
   },
+  'emergency.withinMinute': {
+    en: 'within a minute',
+    ar: 'خلال دقيقة من البلاغ',
+    bn: 'এক মিনিটের মধ্যে',
+    ml: 'ഒരു മിനിറ്റിനകം',
+  },
   'duration.minutes': {
     en: { one: '{{count}} minute', other: '{{count}} minutes' },
     ar: {
