@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
-import { defaultControls } from '../controls';
+import { defaultControls, type Controls } from '../controls';
 import { company, people, sites } from '../demo/company';
 import { Colors } from './colors';
 import { Inbox } from './inbox';
@@ -17,8 +17,13 @@ const steps = [
   'Reconnect, and approve',
 ];
 
+/** They outlast a reload, so that one can be tried in airplane mode. */
+const keptControls = (): Controls =>
+  (JSON.parse(sessionStorage.getItem('controls') ?? 'null') as Controls | null) ?? defaultControls;
+
 function Bench({ ports, messages, whatsApp }: PageState): ReactNode {
-  const [controls, setControls] = useState(defaultControls);
+  const [controls, setControls] = useState(keptControls);
+  useEffect(() => sessionStorage.setItem('controls', JSON.stringify(controls)), [controls]);
   const [technician, setTechnician] = useState(people.tariq);
   const [supervisor, setSupervisor] = useState(people.salma);
   const [atDesk, setAtDesk] = useState(false);
