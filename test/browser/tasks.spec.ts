@@ -141,3 +141,25 @@ test('in a wide window a task opens beside the list, and the rail stays in reach
   await expect(desk.pendingCount).toBeVisible();
   await expect(desk.tab('tab.Settings')).toHaveAttribute('aria-selected', 'true');
 });
+
+test('the Tasks tab counts emergencies until they are acknowledged', async ({ team, openPhone }) => {
+  await team.addTask({ visitType: 'emergency' });
+  const phone = await openPhone({ as: team.technician });
+  await expect(phone.tab('tab.Tasks')).toContainText('1');
+  await phone.named(team.client.name).click();
+  await phone.button('step.acknowledge').click();
+  await phone.backToTabs();
+  await expect(phone.tab('tab.Tasks')).not.toContainText('1');
+});
+
+test('a read that failed offline is tried again when the signal returns', async ({ team, openPhone }) => {
+  const phone = await openPhone({ as: team.technician });
+  await phone.installed();
+  await phone.goOffline();
+  await expect(phone.text('sync.offline')).toBeVisible();
+  await phone.text('tasks.completed').click();
+  await phone.named(phone.t('archive.title')).click();
+  await expect(phone.text('failure.unreachable')).toBeVisible();
+  await phone.goOnline();
+  await expect(phone.text('failure.unreachable')).toBeHidden();
+});

@@ -1,12 +1,13 @@
 import type { Session } from '@emt/client';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useMemo, type ReactNode } from 'react';
 import { ConfirmProvider, useTheme } from '../design';
 import { useLanguage } from '../hooks';
 import { AccountContext, type Account } from '../hooks/account';
 import { TodayProvider } from '../hooks/today';
 import { browserHistory } from './browser-history';
+import { useQueries } from './queries';
 import { SignedInScreens, SignedOutScreens } from './screens';
 
 /** Screens, open questions and online reads belong to one person, and none of them outlives a sign-out. */
@@ -15,19 +16,14 @@ export function Navigation({ session }: { session: Session }): ReactNode {
   return <NavigationOf key={account?.employee.id} account={account} />;
 }
 
-// The engine already times out and tells offline from online, and every error state has its own retry button.
-const createQueries = (): QueryClient =>
-  new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always' } } });
-
 function NavigationOf({ account }: { account: Account | null }): ReactNode {
   const { t, direction } = useLanguage();
   const { dark, colors } = useTheme();
-  const [queries] = useState(createQueries);
+  const queries = useQueries();
   const theme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.ground } }),
     [dark, colors],
   );
-  useEffect(() => () => queries.clear(), [queries]);
 
   return (
     <AccountContext value={account}>

@@ -1,8 +1,11 @@
+import type { TaskView } from '@emt/client';
+import { awaitsAcknowledgement } from '@emt/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { edged, filled, Icon, size, space, Text, Touchable, useTheme, type Glyph } from '../design';
 import { awaitsDecision } from '../features/approvals/queue';
+import { isOwn } from '../features/tasks/task-files';
 import { useAccount, useClient, useLanguage, useLiveInView } from '../hooks';
 import { tabsFor, type TabName } from './routes';
 
@@ -17,13 +20,21 @@ const icons: Record<TabName, Glyph> = {
 /** Five labels must share a narrow phone, as they do in the system's own tab bars. */
 const labelScaleLimit = 1.1;
 
-function WaitingCount({ rail }: { rail: boolean }): ReactNode {
+const callsOut = (view: TaskView): boolean => awaitsAcknowledgement(view.file) && isOwn(view);
+
+interface WaitingCountProps {
+  waits: (view: TaskView) => boolean;
+  tone: 'brand' | 'danger';
+  rail: boolean;
+}
+
+function WaitingCount({ waits, tone, rail }: WaitingCountProps): ReactNode {
   const { format } = useLanguage();
   const { colors } = useTheme();
-  const count = useLiveInView(useClient().tasks).filter(awaitsDecision).length;
+  const count = useLiveInView(useClient().tasks).filter(waits).length;
   if (count === 0) return null;
   return (
-    <View style={[styles.count, !rail && styles.onIcon, filled(colors.brand)]}>
+    <View style={[styles.count, !rail && styles.onIcon, filled(colors[tone])]}>
       <Text strong centered color="onFill" maxFontSizeMultiplier={labelScaleLimit} style={styles.small}>
         {format.number(count)}
       </Text>
@@ -77,7 +88,8 @@ export function TabBar({ current, onOpen, rail = false }: TabBarProps): ReactNod
             {t(`tab.${name}`)}
           </Text>
         )}
-        {name === 'Approvals' && <WaitingCount rail={rail} />}
+        {name === 'Tasks' && <WaitingCount waits={callsOut} tone="danger" rail={rail} />}
+        {name === 'Approvals' && <WaitingCount waits={awaitsDecision} tone="brand" rail={rail} />}
       </Touchable>
     );
   });
