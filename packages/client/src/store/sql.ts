@@ -8,12 +8,12 @@ export interface Statement {
 /** Each step takes a database from the version that is its index to the next. */
 const migrations = [
   `CREATE TABLE records (
-     seq INTEGER PRIMARY KEY, kind TEXT NOT NULL, id TEXT NOT NULL, waits INTEGER NOT NULL, json TEXT NOT NULL,
-     UNIQUE (kind, id)
+     seq INTEGER PRIMARY KEY, kind TEXT NOT NULL, id TEXT NOT NULL, json TEXT NOT NULL, UNIQUE (kind, id)
    );
-   CREATE INDEX records_by_urgency ON records (waits);
    CREATE TABLE copies (seq INTEGER PRIMARY KEY, kept_at_ms INTEGER NOT NULL, json TEXT NOT NULL);
    CREATE INDEX copies_by_age ON copies (kept_at_ms);`,
+  `ALTER TABLE records ADD COLUMN waits INTEGER NOT NULL DEFAULT 0;
+   CREATE INDEX records_by_urgency ON records (waits);`,
 ];
 
 async function inTransaction(db: Database, steps: () => Promise<void>): Promise<void> {

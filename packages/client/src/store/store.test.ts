@@ -87,3 +87,13 @@ test('a store that a newer version of the app wrote is not opened', async () => 
   await (await open()).db.exec('PRAGMA user_version = 99');
   await expect(open()).rejects.toThrow('newer version');
 });
+
+test('a store of the first format opens whole', async () => {
+  const { open } = setUp();
+  const { db, store } = await open();
+  await store.commit((writes) => writes.put('notes', 'a', { text: 'old' }));
+  await db.exec(
+    'DROP INDEX records_by_urgency; ALTER TABLE records DROP COLUMN waits; PRAGMA user_version = 1',
+  );
+  expect((await open()).store.all('notes')).toEqual([{ text: 'old' }]);
+});

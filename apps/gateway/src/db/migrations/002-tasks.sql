@@ -23,7 +23,7 @@ create table elevators (
   label text not null,
   model text not null
 );
-create index elevators_client on elevators (client_id, id);
+create index elevators_client on elevators (client_id);
 
 -- A code still matches in the tasks that were pushed before it was retired.
 create table retired_qr_codes (
@@ -61,13 +61,11 @@ create table tasks (
   version integer not null default 1,
   revision bigint not null default new_revision(),
   check ((frozen is not null) = (status in ('awaiting_approval', 'completed'))),
-  check ((completed_at is not null) = (status = 'completed')),
-  check (not (cancelled and status = 'completed'))
+  check ((completed_at is not null) = (status = 'completed'))
 ) with (fillfactor = 85);
 create index tasks_open on tasks (assignee_id, scheduled_at) where completed_at is null and not cancelled;
 create index tasks_started on tasks (assignee_id, scheduled_at) where status in ('in_progress', 'awaiting_approval');
-create index tasks_completed on tasks (assignee_id, completed_at, id) include (client_id)
-  where completed_at is not null;
+create index tasks_completed on tasks (assignee_id, completed_at) where completed_at is not null;
 create index tasks_open_at_client on tasks (client_id) where completed_at is null;
 
 create table notifications (

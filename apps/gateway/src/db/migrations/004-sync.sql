@@ -15,7 +15,7 @@ create table outbox_entries (
   entry json,
   -- Null when it was accepted.
   refusal json,
-  primary key (employee_id, id)
+  primary key (id, employee_id)
 );
 
 -- Renewed when the history of any of a client's elevators changes. Every open task there carries that history,
@@ -34,14 +34,3 @@ create unlogged table sync_cursors (
   primary key (employee_id, cursor)
 );
 alter table sync_cursors alter held set storage external;
-
--- Task files as they were last assembled. Losing a row costs assembling it again.
-create unlogged table parcels (
-  task_id text collate "C" primary key,
-  revision bigint not null,
-  format text not null,
-  packed_at timestamptz not null,
-  label json not null,
-  file bytea not null
-) with (toast_tuple_target = 8160);
-alter table parcels alter file set storage external;
