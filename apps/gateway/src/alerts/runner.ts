@@ -39,6 +39,10 @@ export function createRunner(needs: SenderNeeds): Runner {
 
   async function loop(): Promise<void> {
     while (!stopping.signal.aborted) {
+      if (allowance === 0) {
+        await rest(minRestMs, stopping.signal);
+        continue;
+      }
       roused = new AbortController();
       const begun = await sender.beginDue(allowance).catch((error: unknown) => {
         needs.log.warn({ err: error }, 'the alert queue could not be read');
@@ -46,7 +50,6 @@ export function createRunner(needs: SenderNeeds): Runner {
       });
       if (begun > 0) spend(begun);
       await Promise.all([rest(minRestMs, stopping.signal), rest(lookEveryMs, roused.signal)]);
-      while (allowance === 0 && !stopping.signal.aborted) await rest(minRestMs, stopping.signal);
     }
   }
 
