@@ -30,6 +30,8 @@ export async function backUp({ context: { database, settings, clock }, query }: 
       for (const { name } of tables.toReversed()) await sql.raw(`delete from ${name}`).execute(db);
       for (const [index, { name, columns }] of tables.entries()) {
         if (!rows[index]) continue;
+        // An earlier table's trigger may have filled this one.
+        await sql.raw(`delete from ${name}`).execute(db);
         await sql`
           insert into ${sql.raw(name)} (${sql.raw(columns)}) overriding system value
           select ${sql.raw(columns)} from json_populate_recordset(null::${sql.raw(name)}, ${rows[index]})`.execute(

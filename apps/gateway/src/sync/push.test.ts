@@ -160,6 +160,20 @@ test('late evidence is stored beside the report, and a return takes it in', asyn
   expect(await file()).toMatchObject({ frozen: null, findings: [{ late: false }] });
 });
 
+test.each(['task_id', 'elevator_id', 'by'])(
+  'the database refuses an answer whose %s names nothing',
+  async (column) => {
+    await technician.save(make.checkIn(), make.answer(lift, 'lining', 7.5));
+    const own = `task_id = '${task.id}'`;
+    const columns = 'task_id, elevator_id, by, late, value, answered_at';
+    for (const write of [
+      `insert into answers (item_key, ${columns}) select 'other', ${columns.replace(column, "'nothing'")} from answers where ${own}`,
+      `update answers set ${column} = 'nothing' where ${own}`,
+    ])
+      await expect(gateway.query(write)).rejects.toThrow('foreign key');
+  },
+);
+
 test('a gzipped batch is taken', async () => {
   const body = gzipSync(JSON.stringify({ sentAt: gateway.now(), entries: [make.checkIn()] }));
   const reply = await technician.post('/outbox', body, {
