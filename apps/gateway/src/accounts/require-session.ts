@@ -12,8 +12,8 @@ declare module 'fastify' {
     caller: Caller;
   }
   interface FastifyContextConfig {
-    /** `argument` runs before any validation, and requests share the statement, so it must give storable text. */
-    riders?: Record<Role, Rider> & { argument: (query: Record<string, unknown>) => string };
+    /** Picks one of a few: requests with the same rider share a statement. The query is not yet validated. */
+    rider?: (role: Role, query: Record<string, unknown>) => Rider;
   }
 }
 
@@ -35,14 +35,13 @@ export function requireSession(
   });
   scope.addHook('onRequest', async (request, reply) => {
     const claims = await tokens.read(bearerOf(request));
-    const { riders } = request.routeOptions.config;
-    const rider = claims ? riders?.[claims.role] : undefined;
+    const query = request.query as Record<string, unknown>;
+    const rider = claims ? request.routeOptions.config.rider?.(claims.role, query) : undefined;
     const read = readers.get(rider) ?? createSessionReader(database, rider);
     readers.set(rider, read);
     const credentials = {
       sessionId: claims?.sessionId ?? null,
       installId: String(request.headers['x-install-id'] ?? ''),
-      riderArgument: riders?.argument(request.query as Record<string, unknown>) ?? '',
       idleS: countIn(request, 'x-idle-s') ?? 0,
       unsentCount: countIn(request, 'x-unsent'),
     };

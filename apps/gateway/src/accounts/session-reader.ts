@@ -9,7 +9,6 @@ const sessionsPerRead = 32;
 export interface SessionKey {
   sessionId: string | null;
   installId: string;
-  riderArgument: string;
 }
 
 export interface Session {
@@ -30,7 +29,7 @@ export interface SessionState {
 }
 
 /** JSON to read along with a session, for a route that may then need no read of its own. It sees `employees`. */
-export type Rider = (argument: RawBuilder<string>) => RawBuilder<unknown>;
+export type Rider = () => RawBuilder<unknown>;
 
 const statesOf = (keys: readonly SessionKey[], rider: Rider): RawBuilder<SessionState> => sql`
   select epoch, restored_at, ${isBlocked(sql`asked.install_id`)} as blocked, (
@@ -43,15 +42,12 @@ const statesOf = (keys: readonly SessionKey[], rider: Rider): RawBuilder<Session
       'activeMs', date_part('epoch', s.last_active_at) * 1000,
       'seenMs', date_part('epoch', d.last_seen_at) * 1000,
       'unsentCount', d.unsent_count,
-      'rider', ${rider(sql`asked.argument`)})
+      'rider', ${rider()})
     from sessions s join devices d on d.id = s.device_id join employees on employees.id = d.employee_id
     where s.id = asked.session_id and d.install_id = asked.install_id
   ) as session
-  from sync_epoch, unnest(
-    ${keys.map((key) => key.sessionId)}::uuid[],
-    ${keys.map((key) => key.installId)}::text[],
-    ${keys.map((key) => key.riderArgument)}::text[]
-  ) with ordinality asked (session_id, install_id, argument, position)
+  from sync_epoch, unnest(${keys.map((key) => key.sessionId)}::uuid[], ${keys.map((key) => key.installId)}::text[])
+    with ordinality asked (session_id, install_id, position)
   order by position`;
 
 /** Requests that arrive together share one statement. Nothing is remembered, so each sees the latest commit. */

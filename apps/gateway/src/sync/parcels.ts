@@ -12,8 +12,8 @@ import { digestOf } from './cursors';
  */
 export interface Parcel {
   label: Label;
-  /** JSON, as bytes, since Node is slow to decode and encode text that is not all ASCII. */
-  file: Buffer;
+  /** JSON in base64, which Node turns into bytes much sooner than it does hex, or text that is not all ASCII. */
+  file: string;
 }
 
 export interface Label {
@@ -34,7 +34,7 @@ const labelAndFile = sql`
   json_build_object(
     'taskId', id, 'assigneeId', assignee_id, 'templateId', checklist_template_id,
     'templateVersions', ${templateVersionsOfTask}, 'notification', ${notification}),
-  convert_to(${taskFileJson}::text, 'UTF8')`;
+  replace(encode(convert_to(${taskFileJson}::text, 'UTF8'), 'base64'), chr(10), '')`;
 
 /** A release that assembles files differently must not take another's parcels. */
 const format = digestOf(labelAndFile.toOperationNode());

@@ -4,10 +4,10 @@ import type { Context } from '../context';
 import type { Db } from '../db/connection';
 import type { Queries } from '../db/database';
 import { templateKey, type TemplateRef } from '../tasks/templates';
-import { digestOf, isCursorOf, remember, type Held } from './cursors';
+import { cursorFor, digestOf, remember, type Held } from './cursors';
 import { readParcels, type Label } from './parcels';
 import { removals } from './removals';
-import { readSurvey, type Survey, type Tidings } from './survey';
+import { readSurvey, type Glance, type Survey } from './survey';
 
 type Needs = Pick<Context, 'clock' | 'calendar' | 'company' | 'templates'>;
 
@@ -74,7 +74,7 @@ async function nextPage(
       .filter((each) => each !== null),
     profile: before?.profile === profile ? undefined : { employee, company: needs.company },
   };
-  const files = parcels.flatMap(({ file }) => [comma, file]).slice(1);
+  const files = parcels.flatMap(({ file }) => [comma, Buffer.from(file, 'base64')]).slice(1);
   return Buffer.concat([
     Buffer.from('{"tasks":['),
     ...files,
@@ -93,9 +93,9 @@ export async function pull(
   since: string,
 ): Promise<string | Buffer> {
   const { employee, epoch } = caller;
-  const tidings = caller.rider as Tidings;
+  const { revisionSum, scope } = (caller.rider as Glance) ?? {};
   const profile = digestOf([employee, needs.company]);
-  if (tidings === 'same tasks' && isCursorOf({ epoch, profile }, since)) {
+  if (revisionSum && since === cursorFor({ epoch, profile }, revisionSum)) {
     const nothing = { tasks: [], removed: [], templates: [], notifications: [] };
     return JSON.stringify({
       cursor: since,
@@ -106,8 +106,7 @@ export async function pull(
     } satisfies SyncReply);
   }
   return database.run(async (db) => {
-    const isSurvey = tidings !== null && tidings !== 'same tasks';
-    const survey = isSurvey ? tidings : await readSurvey(needs, db, employee, since);
+    const survey = scope ? { scope, held: null } : await readSurvey(needs, db, employee, since);
     return nextPage(needs, db, caller, { profile, since, survey });
   });
 }

@@ -4,10 +4,9 @@ import type { Context } from '../context';
 import type { App } from '../http/app';
 import { entryReference } from '../reference/components';
 import { batchOf } from './batch';
-import { cursorIn } from './cursors';
 import { pull } from './pull';
 import { createPush } from './push';
-import { surveyRider } from './survey';
+import { createGlances } from './survey';
 
 const outboxSchema = z.object({
   sentAt: instant.describe("By the phone's clock, which the gateway measures against its own."),
@@ -23,17 +22,15 @@ const outboxSchema = z.object({
 
 export function syncRoutes(app: App, context: Context): void {
   const push = createPush(context);
+  const glances = {
+    technician: createGlances(context, 'technician'),
+    supervisor: createGlances(context, 'supervisor'),
+  };
 
   app.get(
     '/sync',
     {
-      config: {
-        riders: {
-          technician: surveyRider(context, 'technician'),
-          supervisor: surveyRider(context, 'supervisor'),
-          argument: ({ since }) => cursorIn(since),
-        },
-      },
+      config: { rider: (role, { since }) => glances[role][since ? 'poll' : 'firstSync'] },
       schema: {
         summary: 'What has changed since a cursor',
         querystring: z.object({ since: text(1000).default('') }),

@@ -5,7 +5,7 @@ import type { Clock } from '../context';
 import type { Db } from '../db/connection';
 import { onlyRow } from '../db/statements';
 import { phoneScope, type Scope } from '../tasks/scope';
-import { heldAt, standsFor, type Held } from './cursors';
+import { heldAt, type Held } from './cursors';
 
 /** What belongs on a phone, beside what it holds. */
 export interface Survey {
@@ -14,36 +14,37 @@ export interface Survey {
   held: Held | null;
 }
 
+/** What was read along with the session. Null if the role has changed since the sign-in. */
+export type Glance = { revisionSum?: string; scope?: Survey['scope'] } | null;
+
 interface Needs {
   clock: Clock;
   calendar: Calendar;
 }
 
-const surveyOf = (scope: Scope, held: RawBuilder<Held | null>): RawBuilder<Survey> => sql`json_build_object(
-  'scope', array(select json_build_array(id, revision::text, elevator_count) from ${scope} scope order by id),
-  'held', ${held})`;
+const listOf = (scope: Scope): RawBuilder<Survey['scope']> =>
+  sql`to_json(array(select json_build_array(id, revision::text, elevator_count) from ${scope} scope order by id))`;
 
-/** What `surveyRider` gives. Null if the role has changed since the sign-in. */
-export type Tidings = Survey | 'same tasks' | null;
+const sumOf = (scope: Scope): RawBuilder<string> =>
+  sql`(select coalesce(sum(revision), 0)::text from ${scope} scope)`;
 
-/** Read together with the session, so that an empty poll costs no statement of its own. */
-export const surveyRider =
-  ({ clock, calendar }: Needs, role: Role): Rider =>
-  (cursor) => {
-    const employeeId = sql<string>`employees.id`;
-    const scope = phoneScope({ id: employeeId, role }, calendar, clock.nowMs());
-    return sql`case
-      when employees.role <> ${role} then null
-      when ${standsFor(cursor, scope)} then '"same tasks"'
-      else ${surveyOf(scope, heldAt(employeeId, cursor))} end`;
-  };
+/** With these an empty poll needs no statement of its own, and a first sync no survey. */
+export function createGlances({ clock, calendar }: Needs, role: Role): Record<'poll' | 'firstSync', Rider> {
+  const glance =
+    (name: keyof NonNullable<Glance>, read: (scope: Scope) => RawBuilder<unknown>): Rider =>
+    () => {
+      const scope = phoneScope({ id: sql`employees.id`, role }, calendar, clock.nowMs());
+      return sql`case when employees.role = ${role} then json_build_object(${sql.lit(name)}, ${read(scope)}) end`;
+    };
+  return { poll: glance('revisionSum', sumOf), firstSync: glance('scope', listOf) };
+}
 
-export async function readSurvey(
+export function readSurvey(
   { clock, calendar }: Needs,
   db: Db,
   employee: Employee,
   cursor: string,
 ): Promise<Survey> {
-  const survey = surveyOf(phoneScope(employee, calendar, clock.nowMs()), heldAt(employee.id, cursor));
-  return (await onlyRow(db, sql<{ survey: Survey }>`select ${survey} as survey`)).survey;
+  const scope = phoneScope(employee, calendar, clock.nowMs());
+  return onlyRow(db, sql<Survey>`select ${listOf(scope)} as scope, ${heldAt(employee.id, cursor)} as held`);
 }

@@ -5,6 +5,6 @@ create unlogged table parcels (
   format text not null,
   packed_at timestamptz not null,
   label json not null,
-  file bytea not null
+  file text not null
 ) with (toast_tuple_target = 8160);
 alter table parcels alter file set storage external;
