@@ -4,7 +4,7 @@ import helmet from 'helmet';
 import type { Context } from '../context';
 import type { App } from './app';
 
-export const bearerOf = (request: FastifyRequest): string =>
+export const bearerOf = (request: Pick<FastifyRequest, 'headers'>): string =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
 /** The policy lets the browser app load nothing from a third party but map tiles. */
@@ -14,7 +14,7 @@ export async function addGuards(
 ): Promise<void> {
   const tiles = new URL(settings.MAP_TILE_URL).origin.replace('{s}', '*');
   // Not through @fastify/helmet, which builds the policy anew for every request.
-  const setHeaders = helmet({
+  const forPages = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -32,7 +32,12 @@ export async function addGuards(
     // OpenStreetMap refuses tile requests that carry no Referer.
     referrerPolicy: { policy: 'strict-origin' },
   });
-  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+  const [noSniff, httpsOnly] = [helmet.noSniff(), helmet.hsts()];
+  app.addHook('onRequest', ({ raw: request }, { raw: reply }, done) => {
+    // No page is asked for with a bearer token, and a page's policies would be most of the bytes of every poll.
+    if (bearerOf(request) === '') forPages(request, reply, () => done());
+    else noSniff(request, reply, () => httpsOnly(request, reply, done));
+  });
 
   // Counted by session, since a whole depot shares one address.
   await app.register(rateLimit, {
