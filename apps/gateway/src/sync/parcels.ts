@@ -1,6 +1,8 @@
 import type { Employee, TaskNotification } from '@emt/domain';
 import { sql, type RawBuilder } from 'kysely';
+import type { Context } from '../context';
 import type { Db } from '../db/connection';
+import { createQueue } from '../db/queue';
 import type { Statement } from '../db/statements';
 import { instantText, taskFileJson, templateVersionsOfTask } from '../tasks/file-query';
 import { fileRevision, readableBy } from '../tasks/scope';
@@ -45,9 +47,20 @@ const pack = (which: RawBuilder<boolean>, now: Date): Statement => sql`
   on conflict (task_id) do update set revision = excluded.revision, format = excluded.format,
     packed_at = excluded.packed_at, label = excluded.label, file = excluded.file`;
 
-/** For tasks that phones are about to ask for. */
-export async function packAhead(db: Db, taskIds: readonly string[], now: Date): Promise<void> {
-  if (taskIds.length > 0) await pack(sql`id = any(${taskIds})`, now).execute(db);
+/** Packs in the background the tasks that phones are about to ask for. What it fails to pack, their pulls will. */
+export function createPacker({
+  database,
+  clock,
+  log,
+}: Pick<Context, 'database' | 'clock' | 'log'>): (taskIds: readonly string[]) => void {
+  const inTurn = createQueue(1);
+  return (taskIds) => {
+    if (taskIds.length === 0) return;
+    const statement = pack(sql`id = any(${taskIds})`, new Date(clock.nowMs()));
+    inTurn(() => database.run((db) => statement.execute(db))).catch((error: unknown) =>
+      log.info({ err: error }, 'tasks were not packed ahead'),
+    );
+  };
 }
 
 /** In the order asked for. One that has changed since is given as it is now, unless it has gone to someone else. */

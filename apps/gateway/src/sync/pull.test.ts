@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { createFakeClock, dayMs, hourMs } from '../../../../test/support/clock';
 import { createTeam, template } from '../../../../test/support/company';
 import { entriesFor, submitVisit } from '../../../../test/support/entries';
@@ -224,14 +224,20 @@ test("someone who is no longer a supervisor loses the team's tasks at the next p
   expect((await supervisor.sync(cursor)).removed).toMatchObject([{ id: task.id }]);
 });
 
+/** The transaction that packed a task's parcel, once one has. */
+const packingOf = ({ id }) =>
+  vi.waitUntil(
+    async () => (await gateway.query(`select xmin::text from parcels where task_id = '${id}'`))[0],
+    30_000,
+  );
+
 test('a file is assembled once for each revision, and only its assignee gets its notification', async () => {
   const task = await team.addTask();
-  const packings = async () => gateway.query(`select xmin::text from parcels where task_id = '${task.id}'`);
-  const pushed = await packings();
+  const pushed = await packingOf(task);
   const [own, teams] = [await technician.sync(), await supervisor.sync()];
   expect([own.tasks, teams.tasks]).toEqual(Array(2).fill([await gateway.erp.task(task.id)]));
   expect([own.notifications.length, teams.notifications.length]).toEqual([1, 0]);
-  expect(await packings()).toEqual(pushed);
+  expect(await packingOf(task)).toEqual(pushed);
 
   await gateway.erp.save('clients', { ...team.client, address: 'Moved' });
   expect((await technician.sync()).tasks).toMatchObject([{ client: { address: 'Moved' } }]);
@@ -248,6 +254,7 @@ test.each([
   ],
 ])('a kept file that %s is assembled again', async (_, spoil) => {
   const task = await team.addTask();
+  await packingOf(task);
   await spoil();
   expect((await technician.sync()).tasks).toEqual([await gateway.erp.task(task.id)]);
 });

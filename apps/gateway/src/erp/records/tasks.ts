@@ -4,11 +4,12 @@ import * as z from 'zod';
 import type { Context } from '../../context';
 import type { Db } from '../../db/connection';
 import { insertRows, rowsOf, writeTogether, type Statement } from '../../db/statements';
-import { packAhead } from '../../sync/parcels';
+import { createPacker } from '../../sync/parcels';
 import { renewal } from '../../tasks/files';
 import { daysAheadOnPhone } from '../../tasks/scope';
 import { erpLimits } from '../limits';
 import { among } from './among';
+import type { Batch } from './batch';
 import { callsOut, recordCallOuts } from './call-outs';
 import * as field from './fields';
 import { byId, differs, idsOf, type Kind } from './kind';
@@ -101,26 +102,31 @@ function dueSoon(edits: readonly TaskEdit[], calendar: Calendar, now: Date): str
   );
 }
 
-export const taskKind = (context: Context): Kind<Sent> => ({
-  name: 'Task',
-  schema,
+/** Gives the ids of the tasks that phones are about to ask for. */
+async function saveTasks(context: Context, db: Db, batch: Batch<Sent>): Promise<string[]> {
+  const edits = await findEdits(db, batch.records);
+  if (edits.size === 0) return [];
+  const facts = await lockAndReadFacts(db, [...edits.values()]);
+  batch.sift(({ id }) => {
+    const edit = edits.get(id);
+    return edit ? checkEdit(edit, facts) : null;
+  });
+  const accepted = batch.records.flatMap(({ id }) => edits.get(id) ?? []);
+  const now = new Date(context.clock.nowMs());
+  await write(db, accepted, context.calendar, now);
+  const calls = accepted.filter(callsOut);
+  await recordCallOuts(db, calls, now);
+  const emergencies = calls.map(({ task }) => task.id);
+  await context.alerts.announceEmergencies(db, emergencies, now);
+  return dueSoon(accepted, context.calendar, now);
+}
 
-  save: (batch, database) =>
-    database.transaction(async (db) => {
-      const edits = await findEdits(db, batch.records);
-      if (edits.size === 0) return;
-      const facts = await lockAndReadFacts(db, [...edits.values()]);
-      batch.sift(({ id }) => {
-        const edit = edits.get(id);
-        return edit ? checkEdit(edit, facts) : null;
-      });
-      const accepted = batch.records.flatMap(({ id }) => edits.get(id) ?? []);
-      const now = new Date(context.clock.nowMs());
-      await write(db, accepted, context.calendar, now);
-      const calls = accepted.filter(callsOut);
-      await recordCallOuts(db, calls, now);
-      const emergencies = calls.map(({ task }) => task.id);
-      await context.alerts.announceEmergencies(db, emergencies, now);
-      await packAhead(db, dueSoon(accepted, context.calendar, now), now);
-    }),
-});
+export function taskKind(context: Context): Kind<Sent> {
+  const packAhead = createPacker(context);
+  return {
+    name: 'Task',
+    schema,
+    save: async (batch, database) =>
+      packAhead(await database.transaction((db) => saveTasks(context, db, batch))),
+  };
+}
