@@ -26,7 +26,7 @@ export const settingsSchema = z.object({
   DATABASE_CONNECTIONS: whole(2, 1000).default(24),
   HOST: z.string().default('127.0.0.1'),
   PORT: whole(0, 65_535).default(4000),
-  PROCESSES: whole(1, 256).default(Math.min(availableParallelism(), 4)),
+  PROCESSES: whole(1, 256).default(Math.min(availableParallelism(), 2)),
   TRUSTED_PROXIES: z.string().optional(),
   REQUESTS_PER_MINUTE: whole(1, 1e9).default(30_000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -4,7 +4,7 @@ import { createConvoy } from '../db/convoy';
 import type { Queries } from '../db/database';
 import { isBlocked } from '../devices/binding';
 
-const sessionsPerRead = 32;
+const sessionsPerRead = 8;
 
 export interface SessionKey {
   sessionId: string | null;

@@ -53,3 +53,11 @@ test('a crowd is split into trips of a bounded size', async () => {
   for (const item of [1, 2, 3]) void send(item);
   expect(await loadsAfter(1)).toEqual([[1, 2], [3]]);
 });
+
+test('a full trip leaves without waiting for the one ahead', async () => {
+  const { send, loadsAfter } = createRoad(2);
+  void send(1);
+  await loadsAfter(1);
+  for (const item of [2, 3, 4]) void send(item);
+  expect(await loadsAfter(1)).toEqual([[1], [2, 3]]);
+});

@@ -8,3 +8,6 @@ create unlogged table parcels (
   file text not null
 ) with (toast_tuple_target = 8160);
 alter table parcels alter file set storage external;
+
+-- A technician's cursor then stays in its row too.
+alter table sync_cursors set (toast_tuple_target = 8160);
