@@ -4,7 +4,7 @@ import { createConvoy } from '../db/convoy';
 import type { Queries } from '../db/database';
 import { isBlocked } from '../devices/binding';
 
-const sessionsPerRead = 8;
+const sessionsPerRead = 32;
 
 export interface SessionKey {
   sessionId: string | null;
